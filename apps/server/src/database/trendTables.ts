@@ -1,0 +1,3 @@
+export interface TrendTables {
+  trends: { id: string };
+}

@@ -1,0 +1,30 @@
+import type { Cursor } from '@creator-planner/core/api/cursor';
+import { ApiError } from '@creator-planner/core/api/errors';
+import { sql } from 'kysely';
+
+import type { Database } from '../database/connection.ts';
+
+/**
+ * Identifies the current history of the database. A physical restore, failover or crash recovery
+ * empties the unlogged table, and a restore from a dump gives the table a new OID.
+ */
+export async function getEpoch(database: Database): Promise<string> {
+  const query = database
+    .selectFrom('databaseEpoch')
+    .select(sql<string>`id || '-' || tableoid`.as('epoch'));
+
+  const row = await query.executeTakeFirst();
+  if (row) return row.epoch;
+
+  await sql`insert into database_epoch default values on conflict do nothing`.execute(database);
+  return (await query.executeTakeFirstOrThrow()).epoch;
+}
+
+/** Throws `epoch_mismatch` if `cursor` refers to changes that this database does not have. */
+export function assertCursorIsValid(cursor: Cursor, epoch: string, userVersion: number): void {
+  if (cursor.epoch === epoch && cursor.version <= userVersion) return;
+  throw new ApiError({
+    code: 'epoch_mismatch',
+    message: 'cursor predates a database restore; push all records and pull without a cursor',
+  });
+}

@@ -1,0 +1,28 @@
+import { createUnauthorizedError } from '../auth/requireSession.ts';
+import type { Database } from '../database/connection.ts';
+
+/**
+ * Call this first in every transaction that changes a synced record. The row lock serializes the
+ * user's writers, so versions commit in ascending order and a pull misses none.
+ */
+export async function incrementUserVersion(transaction: Database, userId: string): Promise<number> {
+  const user = await transaction
+    .updateTable('users')
+    .set((builder) => ({ version: builder('version', '+', 1) }))
+    .where('id', '=', userId)
+    .returning('version')
+    .executeTakeFirst();
+
+  // The account was deleted after the request was authenticated.
+  if (!user) throw createUnauthorizedError();
+  return user.version;
+}
+
+export async function getUserVersion(database: Database, userId: string): Promise<number> {
+  const user = await database
+    .selectFrom('users')
+    .select('version')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(createUnauthorizedError);
+  return user.version;
+}

@@ -3,6 +3,7 @@ import { readConfig, serverConfigSchema } from '@creator-planner/server/config';
 import { createServer } from '@creator-planner/server/createServer';
 import { DateTime } from 'luxon';
 
+import { FakeGenerator } from '../../dev/server/FakeGenerator.ts';
 import { FakeMailer } from '../../dev/server/FakeMailer.ts';
 
 import { buildEmail } from './builders.ts';
@@ -21,6 +22,7 @@ export async function startTestServer({ environment, ...contextOverrides } = {})
   const context = {
     database: testDatabase.database,
     mailer: new FakeMailer(),
+    generator: new FakeGenerator({ chunkDelayMs: 0 }),
     config: readConfig(serverConfigSchema, {
       AUTH_SECRET: 'test-secret-with-at-least-32-characters',
       LOG_LEVEL: 'silent',

@@ -6,6 +6,7 @@ import { registerAccountRoutes } from './account/routes.ts';
 import { requireSession } from './auth/requireSession.ts';
 import { registerSignInRoutes, registerSignOutRoute } from './auth/routes.ts';
 import type { ServerContext } from './context.ts';
+import { registerGenerationRoutes } from './generation/routes.ts';
 import { handleError, handleNotFound } from './http/errorHandlers.ts';
 import { registerHealthRoute } from './http/healthRoute.ts';
 import { createLoggerOptions } from './http/logging.ts';
@@ -47,6 +48,7 @@ export async function createServer(context: ServerContext): Promise<FastifyInsta
     registerAccountRoutes(authenticatedScope, context);
     registerSyncRoutes(authenticatedScope, context);
     registerTrendRoutes(authenticatedScope, context);
+    registerGenerationRoutes(authenticatedScope, context);
   });
 
   return server;

@@ -8,19 +8,9 @@ export interface QuotaDay {
   resetsAt: string;
 }
 
-/** The current day in the profile's time zone, or in UTC before onboarding. */
-export async function getQuotaDay(
-  database: Database,
-  userId: string,
-  now: DateTime,
-): Promise<QuotaDay> {
-  const profile = await database
-    .selectFrom('profiles')
-    .select('timezone')
-    .where('userId', '=', userId)
-    .executeTakeFirst();
-
-  const localNow = now.setZone(profile?.timezone ?? 'utc');
+/** The current day in the profile's `timezone`, which is null before onboarding and then UTC. */
+export function getQuotaDay(timezone: string | null, now: DateTime): QuotaDay {
+  const localNow = now.setZone(timezone ?? 'utc');
   return {
     day: localNow.toFormat('yyyy-MM-dd'),
     resetsAt: localNow.plus({ days: 1 }).startOf('day').toJSDate().toISOString(),
@@ -28,7 +18,13 @@ export async function getQuotaDay(
 }
 
 export async function getUsage(database: Database, userId: string, now: DateTime): Promise<Usage> {
-  const { day, resetsAt } = await getQuotaDay(database, userId, now);
+  const profile = await database
+    .selectFrom('profiles')
+    .select('timezone')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+
+  const { day, resetsAt } = getQuotaDay(profile?.timezone ?? null, now);
   const log = await database
     .selectFrom('generationLogs')
     .select('count')

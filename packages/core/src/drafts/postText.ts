@@ -1,4 +1,5 @@
 import type { DraftContent, ScriptSection, Slide } from '../records/draft.ts';
+import { HASHTAG_PATTERN } from '../text/hashtagPattern.ts';
 
 export type PostFields = Pick<DraftContent, 'platform' | 'hook' | 'body' | 'cta'>;
 
@@ -9,8 +10,7 @@ export interface PostText {
   text: string;
 }
 
-// A hashtag needs a letter, so that a line such as "#1" is not one.
-const HASHTAG_WORD_PATTERN = /^#[\p{N}_]*\p{L}/u;
+const HASHTAG_WORD_PATTERN = new RegExp(`^${HASHTAG_PATTERN.source}`, 'u');
 
 function joinParagraphs(paragraphs: string[]): string {
   return paragraphs

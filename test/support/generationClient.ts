@@ -1,3 +1,18 @@
+export function buildCreator(overrides = {}) {
+  return {
+    niche: 'home fitness',
+    platforms: ['instagram', 'tiktok'],
+    voiceSamples: [],
+    ...overrides,
+  };
+}
+
+/** The options for a direct call to a `Generator` method. */
+export function buildCallOptions(overrides = {}) {
+  const { signal } = new AbortController();
+  return { creator: buildCreator(), signal, onPartial() {}, ...overrides };
+}
+
 export function buildGenerationRequest(inputOverrides = {}, platform = 'tiktok') {
   const inputs = { topic: '5-minute desk stretches', outputTypes: ['hook'], ...inputOverrides };
   return { task: 'build', platform, inputs };

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { mailConfigSchema, readConfig, serverConfigSchema } from './config.ts';
+import { mailConfigSchema, modelConfigSchema, readConfig, serverConfigSchema } from './config.ts';
 
 test('every missing setting is named', () => {
   expect(() => readConfig(mailConfigSchema, {})).toThrow(
@@ -18,4 +18,13 @@ test('an empty value takes the default', () => {
   const config = readConfig(serverConfigSchema, { AUTH_SECRET: 's'.repeat(32), PORT: '' });
 
   expect(config.PORT).toBe(3000);
+});
+
+test.each([
+  [undefined, 'AI_PROVIDER is not set.'],
+  ['fake', 'AI_PROVIDER is invalid: must be anthropic, openai or openai-compatible.'],
+  ['anthropic', 'AI_MODEL is not set; AI_API_KEY is not set.'],
+  ['openai-compatible', 'AI_MODEL is not set; AI_BASE_URL is not set.'],
+])('AI_PROVIDER = %s alone fails with "%s"', (provider, expectedMessage) => {
+  expect(() => readConfig(modelConfigSchema, { AI_PROVIDER: provider })).toThrow(expectedMessage);
 });

@@ -27,6 +27,28 @@ export const mailConfigSchema = z.object({
 });
 export type MailConfig = z.infer<typeof mailConfigSchema>;
 
+const baseUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
+
+export const modelConfigSchema = z.discriminatedUnion(
+  'AI_PROVIDER',
+  [
+    z.object({
+      AI_PROVIDER: z.enum(['anthropic', 'openai']),
+      AI_MODEL: z.string(),
+      AI_API_KEY: z.string(),
+      AI_BASE_URL: baseUrlSchema.optional(),
+    }),
+    z.object({
+      AI_PROVIDER: z.literal('openai-compatible'),
+      AI_MODEL: z.string(),
+      AI_API_KEY: z.string().optional(),
+      AI_BASE_URL: baseUrlSchema,
+    }),
+  ],
+  'must be anthropic, openai or openai-compatible',
+);
+export type ModelConfig = z.infer<typeof modelConfigSchema>;
+
 /** Validates settings. An empty value counts as unset. Values are secret, so errors omit them. */
 export function readConfig<Config>(
   schema: z.ZodType<Config>,

@@ -5,13 +5,18 @@ import { runCommand } from './command.ts';
 import {
   databaseConfigSchema,
   mailConfigSchema,
+  modelConfigSchema,
   readConfig,
   serverConfigSchema,
 } from './config.ts';
 import { createServer } from './createServer.ts';
 import { openDatabase } from './database/openDatabase.ts';
+import { createModelGenerator } from './generation/model/modelGenerator.ts';
 
-const configSchema = databaseConfigSchema.and(serverConfigSchema).and(mailConfigSchema);
+const configSchema = databaseConfigSchema
+  .and(serverConfigSchema)
+  .and(mailConfigSchema)
+  .and(modelConfigSchema);
 
 await runCommand(async () => {
   const config = readConfig(configSchema, process.env);
@@ -20,6 +25,7 @@ await runCommand(async () => {
   const server = await createServer({
     database,
     mailer: createSmtpMailer(config),
+    generator: createModelGenerator(config),
     config,
     getNow: () => DateTime.utc(),
   });

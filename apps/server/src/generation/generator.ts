@@ -20,7 +20,7 @@ export interface CallOptions {
   creator: Creator;
   /** The call must reject once this aborts. */
   signal: AbortSignal;
-  /** Receives the whole output so far, unvalidated, each time it grows. */
+  /** Receives the whole output so far, each time it grows. */
   onPartial: (output: object) => void;
 }
 
@@ -43,10 +43,12 @@ export type FailureCode = Exclude<GenerationErrorCode, 'limit_reached'>;
 /** A failed call. Any other error that a generator throws is reported as `unavailable`. */
 export class GenerationError extends Error {
   readonly code: FailureCode;
+  readonly providerStatusCode: number | undefined;
 
-  constructor(code: FailureCode, options?: ErrorOptions) {
-    super(`Generation failed with code ${code}`, options);
+  constructor(code: FailureCode, providerStatusCode?: number) {
+    super(`Generation failed with code ${code}`);
     this.name = 'GenerationError';
     this.code = code;
+    this.providerStatusCode = providerStatusCode;
   }
 }

@@ -48,7 +48,9 @@ export async function runGeneration(
     const isCounted = options.signal.aborted || code === 'refused';
     if (isCounted) return { type: 'error', code, usage };
 
-    log.warn({ err: error, code }, 'generation failed');
+    const providerStatusCode =
+      error instanceof GenerationError ? error.providerStatusCode : undefined;
+    log.warn({ err: error, code, providerStatusCode }, 'generation failed');
     const refundedUsage = await refundGeneration(database, charge).catch((refundError: unknown) => {
       log.error({ err: refundError }, 'generation refund failed');
       return usage;

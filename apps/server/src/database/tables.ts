@@ -48,7 +48,11 @@ export interface Tables extends TrendTables {
   audits: CollectionTable<'audits'>;
   tombstones: SyncMetadata;
   /** A view of the sync columns of all collection tables and `tombstones`. */
-  syncMetadata: SyncMetadata & { isDeleted: boolean };
+  syncMetadata: SyncMetadata & {
+    isDeleted: boolean;
+    /** Length of the record as JSON, by which a pull bounds a page before reading it. */
+    jsonLength: number;
+  };
   databaseEpoch: { id: Generated<string> };
 
   generationLogs: { userId: string; day: string; count: number; refundCount: Generated<number> };

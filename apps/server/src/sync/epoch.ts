@@ -6,12 +6,12 @@ import type { Database } from '../database/connection.ts';
 
 /**
  * Identifies the current history of the database. A physical restore, failover or crash recovery
- * empties the unlogged table, and a restore from a dump gives the table a new OID.
+ * empties the unlogged table, and a restore from a dump recomputes the materialized view.
  */
 export async function getEpoch(database: Database): Promise<string> {
   const query = database
     .selectFrom('databaseEpoch')
-    .select(sql<string>`id || '-' || tableoid`.as('epoch'));
+    .select(sql<string>`id || '-' || (select id from database_instance)`.as('epoch'));
 
   const row = await query.executeTakeFirst();
   if (row) return row.epoch;

@@ -11,44 +11,61 @@ import { assertCursorIsValid, getEpoch } from './epoch.ts';
 import { selectRecords } from './recordQueries.ts';
 import { getUserVersion } from './userVersion.ts';
 
-const PAGE_SIZE = 250;
+const MAX_PAGE_CHANGE_COUNT = 250;
+/** A page ends with the record that takes its JSON past this length, in UTF-16 code units. */
+const MAX_PAGE_LENGTH = 1_000_000;
 
 type Page = Omit<PullResponse, 'usage'>;
+type ChangeHeader = Omit<Change, 'record'> & { deviceId: string | null; jsonLength: number };
 
-async function selectChanges(snapshot: Database, userId: string, after: Cursor): Promise<Change[]> {
+/** Returns one header more than fits a page, if there is one. */
+function selectHeaders(snapshot: Database, userId: string, after: Cursor): Promise<ChangeHeader[]> {
   const recordKey = sql<string>`collection || '/' || id`;
   const isAfterCursor =
     after.recordKey === null
       ? sql<boolean>`version > ${after.version}`
       : sql<boolean>`(version, ${recordKey}) > (${after.version}, ${after.recordKey})`;
 
-  const rows = await snapshot
+  return snapshot
     .selectFrom('syncMetadata')
-    .select(['collection', 'id', 'updatedAt', 'version'])
+    .select(['collection', 'id', 'updatedAt', 'version', 'deviceId', 'jsonLength'])
     .where('userId', '=', userId)
     .where(isAfterCursor)
     .orderBy('version')
     .orderBy(recordKey)
-    .limit(PAGE_SIZE)
+    .limit(MAX_PAGE_CHANGE_COUNT + 1)
     .execute();
+}
 
-  const records = await selectRecords(snapshot, userId, rows);
-  return rows.map((row) => ({ ...row, record: records.get(getRecordKey(row)) ?? null }));
+function slicePage(headers: ChangeHeader[]): ChangeHeader[] {
+  const pageHeaders: ChangeHeader[] = [];
+  let pageLength = 0;
+  for (const header of headers.slice(0, MAX_PAGE_CHANGE_COUNT)) {
+    pageHeaders.push(header);
+    pageLength += header.jsonLength;
+    if (pageLength > MAX_PAGE_LENGTH) break;
+  }
+  return pageHeaders;
 }
 
 async function readPage(snapshot: Database, userId: string, after: Cursor): Promise<Page> {
-  const changes = await selectChanges(snapshot, userId, after);
+  const headers = await selectHeaders(snapshot, userId, after);
+  const pageHeaders = slicePage(headers);
+  const hasMore = pageHeaders.length < headers.length;
 
-  const lastChange = changes[PAGE_SIZE - 1];
-  const position = lastChange
-    ? { version: lastChange.version, recordKey: getRecordKey(lastChange) }
-    : { version: await getUserVersion(snapshot, userId), recordKey: null };
+  const records = await selectRecords(snapshot, userId, pageHeaders);
+  const changes = pageHeaders.map(({ deviceId, jsonLength: _jsonLength, ...header }) => ({
+    ...header,
+    authorId: deviceId ?? undefined,
+    record: records.get(getRecordKey(header)) ?? null,
+  }));
 
-  return {
-    changes,
-    cursor: encodeCursor({ epoch: after.epoch, ...position }),
-    hasMore: lastChange !== undefined,
-  };
+  const lastChange = changes.at(-1);
+  const position =
+    hasMore && lastChange
+      ? { version: lastChange.version, recordKey: getRecordKey(lastChange) }
+      : { version: await getUserVersion(snapshot, userId), recordKey: null };
+  return { changes, cursor: encodeCursor({ epoch: after.epoch, ...position }), hasMore };
 }
 
 export async function pullChanges(

@@ -29,8 +29,7 @@ export async function pushWrites(
       assertCursorIsValid(decodeCursor(request.cursor), await getEpoch(transaction), version - 1);
     }
 
-    // PostgreSQL returns a uuid in lower case, and conflict detection compares device ids.
-    const writer = { userId, version, deviceId: request.deviceId.toLowerCase() };
+    const writer = { userId, version, deviceId: request.deviceId };
     for (const collection of COLLECTIONS) {
       const group = writes.filter((write) => write.collection === collection);
       for (const [write, result] of await applyWrites(transaction, writer, collection, group)) {

@@ -12,7 +12,7 @@ import type { SyncMetadata } from '../database/tables.ts';
 
 import type { RecordRow } from './recordQueries.ts';
 
-/** The author and the user version of one push. */
+/** The sender and the user version of one push. */
 export interface Writer {
   userId: string;
   deviceId: string;
@@ -27,20 +27,26 @@ export interface Resolution {
 // A retry from a device beyond this count can cause an extra conflict copy, but no data loss.
 const MAX_TRACKED_DEVICE_COUNT = 10;
 
-function isRetry(write: Write, stored: SyncMetadata, { deviceId }: Writer): boolean {
-  const lastTimestamp = stored.deviceTimestamps[deviceId];
+/** A change that is sent back after an epoch mismatch counts as a write of its original author. */
+function getAuthorId(write: Write, writer: Writer): string {
+  return write.authorId ?? writer.deviceId;
+}
+
+function isRetry(write: Write, stored: SyncMetadata, writer: Writer): boolean {
+  const lastTimestamp = stored.deviceTimestamps[getAuthorId(write, writer)];
   return lastTimestamp !== undefined && write.updatedAt <= lastTimestamp;
 }
 
-function isConcurrent(write: Write, stored: SyncMetadata, { deviceId }: Writer): boolean {
-  return stored.writeVersion > write.baseVersion && stored.deviceId !== deviceId;
+function isConcurrent(write: Write, stored: SyncMetadata, writer: Writer): boolean {
+  return stored.writeVersion > write.baseVersion && stored.deviceId !== getAuthorId(write, writer);
 }
 
 function addDeviceTimestamp(
   write: Write,
   stored: SyncMetadata | undefined,
-  { deviceId }: Writer,
+  writer: Writer,
 ): Record<string, string> {
+  const deviceId = getAuthorId(write, writer);
   const otherDevices = Object.entries(stored?.deviceTimestamps ?? {})
     .filter(([id]) => id !== deviceId)
     .sort(([, left], [, right]) => compareStrings(right, left))
@@ -86,14 +92,16 @@ export function acceptWrite(
     updatedAt,
     record,
     writeVersion: writer.version,
+    deviceId: getAuthorId(write, writer),
     deviceTimestamps: addDeviceTimestamp(write, stored, writer),
   };
   return { result: { status: 'applied', version: writer.version }, rows: [row] };
 }
 
 function createSupersededResult(stored: RecordRow): WriteResult {
-  const { collection, id, updatedAt, version, record } = stored;
-  return { status: 'superseded', current: { collection, id, updatedAt, version, record } };
+  const { collection, id, updatedAt, version, deviceId, record } = stored;
+  const current = { collection, id, updatedAt, version, authorId: deviceId ?? undefined, record };
+  return { status: 'superseded', current };
 }
 
 /** Keeps the stored record, and notes the write on it so that a retry is recognized. */

@@ -41,6 +41,7 @@ async function storeRecords(
   const values = rows.map(({ record, collection: _collection, ...metadata }) => ({
     ...record,
     ...metadata,
+    jsonLength: JSON.stringify(record).length,
   }));
   await upsertRows(transaction, COLLECTION_TABLES[collection], ['userId', 'id'], values);
 

@@ -11,6 +11,9 @@ export const MAX_PUSH_LENGTH = 1_000_000;
 /** A code unit takes at most 3 bytes in UTF-8, so a push of `MAX_PUSH_LENGTH` always fits. */
 export const MAX_PUSH_BODY_BYTES = 3 * 1024 * 1024;
 
+// PostgreSQL returns a uuid in lower case, and conflict detection compares device ids.
+const deviceIdSchema = z.uuid().toLowerCase();
+
 const recordSchema: z.ZodType<SyncedRecord> = z.union(Object.values(RECORD_SCHEMAS));
 
 /** The server's state of one record. A null `record` is a tombstone. */
@@ -19,6 +22,8 @@ export const changeSchema = z.object({
   id: idSchema,
   updatedAt: timestampSchema,
   version: z.int(),
+  /** The device that wrote this state. Absent if the server did. */
+  authorId: deviceIdSchema.optional(),
   record: recordSchema.nullable(),
 });
 export type Change = z.infer<typeof changeSchema>;
@@ -30,6 +35,8 @@ export const writeEnvelopeSchema = z.object({
   updatedAt: timestampSchema,
   /** The version that the device edited, or 0 if it has received none. */
   baseVersion: z.int().min(0),
+  /** Set when a device sends a pulled change back after an epoch mismatch. */
+  authorId: deviceIdSchema.optional(),
   record: z.looseObject({}).nullable(),
 });
 
@@ -38,7 +45,7 @@ export interface Write extends Omit<z.infer<typeof writeEnvelopeSchema>, 'record
 }
 
 export const pushRequestSchema = z.object({
-  deviceId: z.uuid(),
+  deviceId: deviceIdSchema,
   /** The device's cursor. The server rejects `baseVersion` values from another epoch. */
   cursor: cursorSchema.optional(),
   writes: z

@@ -9,10 +9,11 @@ const SYNC_COLUMNS = `
   version bigint not null,
   write_version bigint not null,
   device_id uuid,
-  device_timestamps jsonb not null
+  device_timestamps jsonb not null,
+  json_length integer not null default 0
 `;
 const SYNC_COLUMN_NAMES =
-  'user_id, id, updated_at, version, write_version, device_id, device_timestamps';
+  'user_id, id, updated_at, version, write_version, device_id, device_timestamps, json_length';
 
 // Deferred, because a push deletes a draft before it replaces the dependent rows with tombstones.
 const DRAFT_REFERENCE =
@@ -150,9 +151,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
   }
   await sql.raw(`create view sync_metadata as ${selects.join(' union all ')}`).execute(database);
 
-  // Unlogged, so that PostgreSQL empties it in any recovery that may have lost commits.
+  // The two halves of the epoch: see `sync/epoch.ts`.
   await sql`
     create unlogged table database_epoch (id uuid not null default gen_random_uuid());
     create unique index database_epoch_single_row on database_epoch ((true));
+    create materialized view database_instance as select gen_random_uuid() as id;
   `.execute(database);
 }

@@ -1,0 +1,72 @@
+import type { Refusal } from '@creator-planner/core/api/sync';
+import { type Collection, MAX_RECORD_COUNTS } from '@creator-planner/core/records/collections';
+import { sql } from 'kysely';
+
+import type { Database } from '../database/connection.ts';
+
+import { createRefusal } from './parseWrites.ts';
+import { countRecords, type RecordRow, type StoredMetadata } from './recordQueries.ts';
+
+/** Records plus tombstones. Tombstones are never pruned, because a device may be offline for long. */
+export const MAX_ID_COUNT = 200_000;
+
+interface RowCounts {
+  recordCount: number;
+  idCount: number;
+}
+
+/** Enforces an account's limits for one collection during one push. */
+export class CollectionQuota {
+  readonly #transaction: Database;
+  readonly #userId: string;
+  readonly #collection: Collection;
+  /** Read on first use, so a push that only edits or deletes counts nothing. */
+  #counts: RowCounts | undefined;
+
+  constructor(transaction: Database, userId: string, collection: Collection) {
+    this.#transaction = transaction;
+    this.#userId = userId;
+    this.#collection = collection;
+  }
+
+  /** Counts the `rows` that replace `stored`, or returns a refusal if they exceed a limit. */
+  async reserveRows(
+    rows: RecordRow[],
+    stored: StoredMetadata | undefined,
+  ): Promise<Refusal | null> {
+    const storedRecordCount = stored && !stored.isDeleted ? 1 : 0;
+    const addedRecordCount = Math.max(
+      0,
+      rows.filter((row) => row.record).length - storedRecordCount,
+    );
+    const addedIdCount = rows.filter((row) => row.id !== stored?.id).length;
+    if (addedRecordCount === 0 && addedIdCount === 0) return null;
+
+    this.#counts ??= await this.#countRows();
+    const recordCount = this.#counts.recordCount + addedRecordCount;
+    const idCount = this.#counts.idCount + addedIdCount;
+
+    const maxRecordCount = MAX_RECORD_COUNTS[this.#collection];
+    if (recordCount > maxRecordCount) return this.#createRefusal(`${maxRecordCount} records`);
+    if (idCount > MAX_ID_COUNT)
+      return this.#createRefusal(`${MAX_ID_COUNT} records and tombstones`);
+
+    this.#counts = { recordCount, idCount };
+    return null;
+  }
+
+  async #countRows(): Promise<RowCounts> {
+    const recordCount = await countRecords(this.#transaction, this.#userId, this.#collection);
+    const { tombstoneCount } = await this.#transaction
+      .selectFrom('tombstones')
+      .select(sql<number>`count(*)`.as('tombstoneCount'))
+      .where('userId', '=', this.#userId)
+      .where('collection', '=', this.#collection)
+      .executeTakeFirstOrThrow();
+    return { recordCount, idCount: recordCount + tombstoneCount };
+  }
+
+  #createRefusal(limit: string): Refusal {
+    return createRefusal('record_limit', `collection ${this.#collection} is limited to ${limit}`);
+  }
+}

@@ -1,3 +1,4 @@
+import { isWellFormedCursor } from '@creator-planner/core/api/cursor';
 import { hasErrorCode } from '@creator-planner/core/api/errors';
 import {
   MAX_PUSH_LENGTH,
@@ -52,16 +53,22 @@ export class SyncClient {
   }
 
   async #exchangeChangesOrRecover(): Promise<void> {
+    const cursor = this.#options.storage.getString(CURSOR_KEY);
+    if (cursor !== undefined && !isWellFormedCursor(cursor)) this.#resetSyncState();
+
     try {
       await this.#exchangeChanges();
     } catch (error) {
       if (!hasErrorCode(error, 'epoch_mismatch')) throw error;
-
-      // The cursor is removed last, so a restart in between repeats this recovery.
-      requeueAllEntries(this.#options.table);
-      this.#options.storage.remove(CURSOR_KEY);
+      this.#resetSyncState();
       await this.#exchangeChanges();
     }
+  }
+
+  /** The cursor is removed last, so a restart in between repeats the reset. */
+  #resetSyncState(): void {
+    requeueAllEntries(this.#options.table);
+    this.#options.storage.remove(CURSOR_KEY);
   }
 
   async #exchangeChanges(): Promise<void> {

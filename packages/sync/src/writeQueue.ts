@@ -9,8 +9,15 @@ import { COLLECTIONS } from '@creator-planner/core/records/collections';
 import type { Entry } from './storage/entry.ts';
 import type { EntryTable } from './storage/EntryTable.ts';
 
-export function createWrite({ collection, id, updatedAt, version, record }: Entry): Write {
-  return { collection, id, updatedAt, baseVersion: version, record };
+export function createWrite({
+  collection,
+  id,
+  updatedAt,
+  version,
+  authorId,
+  record,
+}: Entry): Write {
+  return { collection, id, updatedAt, baseVersion: version, authorId, record };
 }
 
 export function getWriteLength(entry: Entry): number {
@@ -62,15 +69,19 @@ export function requeueRefusedEntries(table: EntryTable): void {
   table.setEntries(entries.map(({ refusalReason, ...entry }) => ({ ...entry, status: 'pending' })));
 }
 
-/** After a database restore the server may lack any record, and stored versions mean nothing. */
+/**
+ * After a database restore the server may lack any record, and stored versions mean nothing.
+ * A deferred change is dropped, so a locked record keeps its content; its author sends it again.
+ */
 export function requeueAllEntries(table: EntryTable): void {
   table.clearAudits();
 
   const entries = COLLECTIONS.flatMap((collection) => table.listEntries(collection));
   table.setEntries(
-    entries.map((entry) => {
-      const { collection, id, updatedAt, record } = entry.deferredChange ?? entry;
-      return { collection, id, updatedAt, record, version: 0, status: 'pending' };
-    }),
+    entries.map(({ deferredChange, refusalReason, ...entry }) => ({
+      ...entry,
+      version: 0,
+      status: 'pending',
+    })),
   );
 }

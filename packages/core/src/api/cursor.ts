@@ -15,6 +15,10 @@ export const cursorSchema = createTextSchema({ max: 400 }).regex(
   'must be a cursor returned by a pull',
 );
 
+export function isWellFormedCursor(cursor: string): boolean {
+  return cursorSchema.safeParse(cursor).success;
+}
+
 export function encodeCursor({ epoch, version, recordKey }: Cursor): string {
   return recordKey === null ? `${epoch}:${version}` : `${epoch}:${version}:${recordKey}`;
 }

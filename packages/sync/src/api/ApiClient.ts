@@ -10,10 +10,13 @@ import type { PullResponse, PushRequest, PushResponse } from '@creator-planner/c
 import type { TrendFeed } from '@creator-planner/core/api/trends';
 
 import { type FinalEvent, readGenerationStream } from './readGenerationStream.ts';
-import { type ApiRequest, sendRequest, type TransportOptions } from './transport.ts';
+import {
+  type ApiRequest,
+  type BodyReader,
+  sendRequest,
+  type TransportOptions,
+} from './transport.ts';
 
-// A full batch or page is megabytes, which takes this long on a slow connection.
-const SYNC_TIMEOUT_MS = 60_000;
 // The server ends a generation after 30 s with an event of its own.
 const GENERATION_TIMEOUT_MS = 35_000;
 
@@ -22,8 +25,10 @@ interface StreamOptions<Output> {
   onPartial: (output: PartialOutput<Output>) => void;
 }
 
-function readJson<Body>(response: Response): Promise<Body> {
-  return response.json() as Promise<Body>;
+async function readJson<Body>(readBody: BodyReader): Promise<Body> {
+  const chunks: string[] = [];
+  await readBody((text) => chunks.push(text));
+  return JSON.parse(chunks.join(''));
 }
 
 /** One method for each route of the API. */
@@ -64,7 +69,6 @@ export class ApiClient {
       method: 'POST',
       path: '/v1/sync/push',
       body,
-      timeoutMs: SYNC_TIMEOUT_MS,
       readResponse: readJson<PushResponse>,
     });
   }
@@ -73,7 +77,6 @@ export class ApiClient {
     return sendRequest(this.#transport, {
       method: 'GET',
       path: `/v1/sync/pull${cursor ? `?cursor=${encodeURIComponent(cursor)}` : ''}`,
-      timeoutMs: SYNC_TIMEOUT_MS,
       readResponse: readJson<PullResponse>,
     });
   }
@@ -84,9 +87,9 @@ export class ApiClient {
       method: 'GET',
       path: '/v1/trends',
       headers: etag ? { 'if-none-match': etag } : {},
-      async readResponse(response) {
+      async readResponse(readBody, response) {
         if (!response.ok) return null;
-        return { ...(await readJson<TrendFeed>(response)), etag: response.headers.get('etag') };
+        return { ...(await readJson<TrendFeed>(readBody)), etag: response.headers.get('etag') };
       },
     });
   }
@@ -100,9 +103,9 @@ export class ApiClient {
       path: '/v1/generations',
       body,
       headers: { accept: 'text/event-stream' },
-      timeoutMs: GENERATION_TIMEOUT_MS,
+      idleTimeoutMs: GENERATION_TIMEOUT_MS,
       signal,
-      readResponse: (response) => readGenerationStream<TaskOutputs[Task]>(response, onPartial),
+      readResponse: (readBody) => readGenerationStream<TaskOutputs[Task]>(readBody, onPartial),
     });
   }
 

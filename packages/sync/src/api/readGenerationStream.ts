@@ -1,15 +1,15 @@
 import type { GenerationEvent, PartialOutput } from '@creator-planner/core/api/generation';
 import { createParser } from 'eventsource-parser';
 
+import type { BodyReader } from './transport.ts';
+
 export type FinalEvent<Output> = Exclude<GenerationEvent<Output>, { type: 'partial' }>;
 
 /** Passes each partial output to `onPartial`, and returns the result or error event. */
 export async function readGenerationStream<Output>(
-  response: Response,
+  readBody: BodyReader,
   onPartial: (output: PartialOutput<Output>) => void,
 ): Promise<FinalEvent<Output>> {
-  if (!response.body) throw new TypeError('Generation response has no body');
-
   let finalEvent: FinalEvent<Output> | undefined;
   const parser = createParser({
     onEvent({ data }) {
@@ -18,12 +18,7 @@ export async function readGenerationStream<Output>(
       else finalEvent = event;
     },
   });
-
-  const reader = response.body.getReader();
-  const decoder = new TextDecoder();
-  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
-    parser.feed(decoder.decode(chunk.value, { stream: true }));
-  }
+  await readBody(parser.feed);
 
   if (!finalEvent) throw new TypeError('Generation stream ended without a result or an error');
   return finalEvent;

@@ -1,15 +1,11 @@
 import type { Change } from '@creator-planner/core/api/sync';
-import {
-  type Collection,
-  getRecordKey,
-  type RecordAddress,
-} from '@creator-planner/core/records/collections';
+import type { Collection, RecordAddress } from '@creator-planner/core/records/collections';
 
 import { createSyncedEntry, type Entry } from './entry.ts';
 import { ensureFormatVersion } from './formatVersion.ts';
 import type { KeyValueStorage } from './keyValueStorage.ts';
 import { loadEntries } from './loadEntries.ts';
-import { ENTRY_KEY_PREFIX } from './storageKeys.ts';
+import { getEntryKey } from './storageKeys.ts';
 
 type EntryListener = (changedEntries: Entry[]) => void;
 
@@ -18,7 +14,9 @@ export class EntryTable {
   readonly #storage: KeyValueStorage;
   readonly #collections = new Map<Collection, Map<string, Entry>>();
   readonly #unsyncedEntries = new Set<Entry>();
-  readonly #lockCounts = new Map<string, number>();
+  /** By storage key, the entries that storage has not accepted yet. */
+  readonly #unpersistedEntries = new Map<string, Entry>();
+  readonly #locks = new Set<RecordAddress>();
   readonly #listeners = new Set<EntryListener>();
 
   constructor(storage: KeyValueStorage) {
@@ -40,12 +38,20 @@ export class EntryTable {
     return Array.from(this.#unsyncedEntries);
   }
 
-  /** If storage fails, the entries stay in memory, from where they can still be pushed. */
+  /**
+   * Returns only when every entry of the table is persisted. If storage throws, the entries stay in
+   * memory, from where they can still be pushed, and the next call stores them again.
+   */
   setEntries(entries: Entry[]): void {
-    for (const entry of entries) this.#indexEntry(entry);
+    for (const entry of entries) {
+      this.#indexEntry(entry);
+      this.#unpersistedEntries.set(getEntryKey(entry), entry);
+    }
+
     try {
-      for (const entry of entries) {
-        this.#storage.set(ENTRY_KEY_PREFIX + getRecordKey(entry), JSON.stringify(entry));
+      for (const [key, entry] of this.#unpersistedEntries) {
+        this.#storage.set(key, JSON.stringify(entry));
+        this.#unpersistedEntries.delete(key);
       }
     } finally {
       this.#notifyListeners(entries);
@@ -54,8 +60,11 @@ export class EntryTable {
 
   clearAudits(): void {
     const entries = this.listEntries('audits');
+    for (const key of entries.map(getEntryKey)) {
+      this.#storage.remove(key);
+      this.#unpersistedEntries.delete(key);
+    }
     this.#collections.delete('audits');
-    for (const entry of entries) this.#storage.remove(ENTRY_KEY_PREFIX + getRecordKey(entry));
     this.#notifyListeners(entries);
   }
 
@@ -72,31 +81,34 @@ export class EntryTable {
   /** The entry after `change` is accepted. A locked record keeps its content until unlocked. */
   createEntryFromChange(change: Change): Entry {
     const entry = this.getEntry(change);
-    if (!entry || !this.#lockCounts.has(getRecordKey(change))) return createSyncedEntry(change);
+    if (!entry || !this.#isLocked(change)) return createSyncedEntry(change);
     return { ...entry, status: 'synced', deferredChange: change };
   }
 
   /** Defers server changes to a record until the returned function is called. */
-  lockEntry(address: RecordAddress): () => void {
-    const key = getRecordKey(address);
-    this.#lockCounts.set(key, (this.#lockCounts.get(key) ?? 0) + 1);
+  lockEntry({ collection, id }: RecordAddress): () => void {
+    const lock = { collection, id };
+    this.#locks.add(lock);
 
     return () => {
-      const lockCount = (this.#lockCounts.get(key) ?? 1) - 1;
-      if (lockCount > 0) {
-        this.#lockCounts.set(key, lockCount);
-        return;
-      }
+      this.#locks.delete(lock);
+      const deferredChange = this.getEntry(lock)?.deferredChange;
+      if (!deferredChange || this.#isLocked(lock)) return;
 
-      this.#lockCounts.delete(key);
-      const deferredChange = this.getEntry(address)?.deferredChange;
-      if (deferredChange) this.setEntries([createSyncedEntry(deferredChange)]);
+      // No storage write is needed: the stored entry has the change, and loading applies it.
+      const entry = createSyncedEntry(deferredChange);
+      this.#indexEntry(entry);
+      this.#notifyListeners([entry]);
     };
   }
 
   subscribe(listener: EntryListener): () => void {
     this.#listeners.add(listener);
     return () => this.#listeners.delete(listener);
+  }
+
+  #isLocked({ collection, id }: RecordAddress): boolean {
+    return Array.from(this.#locks).some((lock) => lock.collection === collection && lock.id === id);
   }
 
   #indexEntry(entry: Entry): void {

@@ -2,7 +2,7 @@ import type { Change, RefusalReason } from '@creator-planner/core/api/sync';
 
 /**
  * A record or tombstone together with its sync state. Both are stored under one key, so an edit and
- * its place in the write queue are persisted atomically. `version` is the server version that the
+ * its pending status are persisted atomically. `version` is the server version that the
  * content is based on.
  */
 export interface Entry extends Change {

@@ -1,15 +1,14 @@
-import { rewindCursor } from '@creator-planner/core/api/cursor';
-import { getRecordKey } from '@creator-planner/core/records/collections';
+import { isWellFormedCursor, rewindCursor } from '@creator-planner/core/api/cursor';
 
 import { createSyncedEntry, type Entry } from './entry.ts';
 import type { KeyValueStorage } from './keyValueStorage.ts';
-import { CURSOR_KEY, ENTRY_KEY_PREFIX, UNREADABLE_KEY_PREFIX } from './storageKeys.ts';
+import { CURSOR_KEY, ENTRY_KEY_PREFIX, getEntryKey, UNREADABLE_KEY_PREFIX } from './storageKeys.ts';
 
 // Schema validation is omitted: it would multiply the start time, and a refused record must load.
 function parseEntry(key: string, json: string): Entry | null {
   try {
     const entry: Entry = JSON.parse(json);
-    return key === ENTRY_KEY_PREFIX + getRecordKey(entry) ? entry : null;
+    return key === getEntryKey(entry) ? entry : null;
   } catch {
     return null;
   }
@@ -18,7 +17,7 @@ function parseEntry(key: string, json: string): Entry | null {
 /** Moves an unreadable value aside, and rewinds the cursor so the next pull restores the record. */
 function quarantineEntry(storage: KeyValueStorage, key: string, json: string): void {
   const cursor = storage.getString(CURSOR_KEY);
-  if (cursor !== undefined) storage.set(CURSOR_KEY, rewindCursor(cursor));
+  if (cursor && isWellFormedCursor(cursor)) storage.set(CURSOR_KEY, rewindCursor(cursor));
 
   storage.set(UNREADABLE_KEY_PREFIX + key, json);
   storage.remove(key);

@@ -57,17 +57,18 @@ function listQueryTerms(word: string): string[] {
   return [`'${word}'`, ...HASHTAG_SUFFIXES.map((suffix) => `'${word}${suffix}':*`)];
 }
 
+/** A niche's words without stop words, and their compounds, each in singular and plural. */
+export function listNicheKeywords(nicheWords: string[]): string[] {
+  const words = nicheWords.flatMap(segmentWord).filter((word) => !STOP_WORDS.has(word));
+  const adjacentPairs = words.slice(1).map((word, index) => `${words[index]}${word}`);
+  return [...new Set([...words, ...adjacentPairs, nicheWords.join('')].flatMap(listInflections))];
+}
+
 /**
- * Builds the `tsquery` that matches the `get_tag_terms` of a niche's tags. `nicheWords` comes from
+ * Builds the `tsquery` that matches the `list_tag_terms` of a niche's tags. `nicheWords` comes from
  * the SQL function `split_words`, so it holds no quote or backslash.
  */
 export function buildNicheQuery(nicheWords: string[]): string | null {
   if (nicheWords.length === 0) return null;
-
-  const words = nicheWords.flatMap(segmentWord).filter((word) => !STOP_WORDS.has(word));
-  const adjacentPairs = words.slice(1).map((word, index) => `${words[index]}${word}`);
-  const terms = [...words, ...adjacentPairs, nicheWords.join('')]
-    .flatMap(listInflections)
-    .flatMap(listQueryTerms);
-  return [...new Set(terms)].join(' | ');
+  return listNicheKeywords(nicheWords).flatMap(listQueryTerms).join(' | ');
 }

@@ -5,25 +5,20 @@ import type { DateTime } from 'luxon';
 import type { Database } from '../database/connection.ts';
 
 import { buildMatchSelect, buildPlatformSelect } from './feedCandidates.ts';
-import { selectFeedCriteria } from './feedCriteria.ts';
+import { type FeedCriteria, selectFeedCriteria } from './feedCriteria.ts';
 
 const HISTORY_DAY_COUNT = 30;
 
-/** A creator's feed: niche and watchlist matches, then other trends, each by momentum. */
-export async function selectFeed(
-  database: Database,
-  userId: string,
-  now: DateTime<true>,
-): Promise<TrendFeed> {
-  const criteria = await selectFeedCriteria(database, userId);
-  if (!criteria) return { trends: [] };
-
-  const nicheQuery = sql`${criteria.nicheQuery}::tsquery`;
+async function selectTrends(
+  transaction: Database,
+  criteria: FeedCriteria,
+  now: string,
+): Promise<Trend[]> {
   const { rows } = await sql<Trend>`
     with candidates as (
-      select id, true as is_match from (${buildMatchSelect(criteria, now.toISO())}) as matches
+      select id, true as is_match from (${buildMatchSelect(criteria, now)}) as matches
       union all
-      select id, false from (${buildPlatformSelect(criteria, now.toISO())}) as others
+      select id, false from (${buildPlatformSelect(criteria, now)}) as others
     )
     select id, platform, format, title, summary, hook_pattern, tags, momentum,
       observed_at, expires_at, source, example_url, metrics,
@@ -35,13 +30,28 @@ export async function selectFeed(
         ) as observation
       ) as observations,
       array(
-        select tag from unnest(tags) as tag
-        where tag_terms @@ ${nicheQuery} and get_tag_terms(array[tag]) @@ ${nicheQuery}
+        select tag from unnest(tags, terms_by_tag) as element (tag, terms)
+        where terms @@ ${criteria.nicheQuery}::tsquery
       ) as matched_tags
     from (select id, bool_or(is_match) as is_match from candidates group by id) as feed
     join trends using (id)
     order by is_match desc, momentum desc, id
-  `.execute(database);
+  `.execute(transaction);
+  return rows;
+}
 
-  return { trends: rows };
+/** A creator's feed: niche and watchlist matches, then other trends, each by momentum. */
+export function selectFeed(
+  database: Database,
+  userId: string,
+  now: DateTime<true>,
+): Promise<TrendFeed> {
+  return database.transaction().execute(async (transaction) => {
+    const criteria = await selectFeedCriteria(transaction, userId);
+    if (!criteria) return { trends: [] };
+
+    // The estimated cost includes branches that rarely run, and would trigger JIT compilation.
+    await sql`set local jit = off`.execute(transaction);
+    return { trends: await selectTrends(transaction, criteria, now.toISO()) };
+  });
 }

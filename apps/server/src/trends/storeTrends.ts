@@ -1,9 +1,21 @@
 import type { Trend } from '@creator-planner/core/api/trends';
+import { compareStrings } from '@creator-planner/core/records/recordFields';
 import { sql } from 'kysely';
 
 import type { Database } from '../database/connection.ts';
 
 const BATCH_SIZE = 2_000;
+
+/** Maximum lengths, and the maximum tag count. */
+export const TREND_LIMITS = {
+  id: 100,
+  title: 200,
+  summary: 1_000,
+  hookPattern: 300,
+  exampleUrl: 2_000,
+  tag: 60,
+  tagCount: 30,
+};
 
 export interface TrendInput extends Omit<Trend, 'matchedTags'> {
   /** Restricts the trend to the creators of one niche. */
@@ -68,8 +80,10 @@ export async function storeTrends(
 ): Promise<StoreCounts> {
   const counts = await countChanges(transaction, trends);
 
+  // Concurrent writers lock rows in the same order, so they cannot deadlock.
+  const sortedTrends = trends.toSorted((left, right) => compareStrings(left.id, right.id));
   for (let index = 0; index < trends.length; index += BATCH_SIZE) {
-    const batch = trends.slice(index, index + BATCH_SIZE);
+    const batch = sortedTrends.slice(index, index + BATCH_SIZE);
     await upsertTrends(transaction, batch);
     await upsertObservations(transaction, batch);
   }

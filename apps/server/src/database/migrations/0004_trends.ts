@@ -34,19 +34,22 @@ const FUNCTION_DEFINITIONS = String.raw`
 
   -- Per tag: its words, their concatenation, and the suffixes of that, marked with "-".
   -- A prefix search for "-fitness" therefore finds the word inside "womensfitnessclub".
-  create function get_tag_terms(tags text[]) returns tsvector immutable parallel safe
-    return array_to_tsvector(array(
-      select term
-      from unnest(tags) as tag,
+  create function list_tag_terms(tags text[]) returns tsvector[] immutable parallel safe
+    return array(
+      select array_to_tsvector(array_remove(words || compound, '') || array(
+        select '-' || substr(compound, start_index)
+        from generate_series(2, length(compound)) as start_index
+        where start_index between 4 and length(compound) - 5 or compound ~ '${UNSPACED_SCRIPTS}'
+      ))
+      from unnest(tags) with ordinality as element (tag, tag_index),
         split_words(remove_accents(tag)) as words,
-        array_to_string(words, '') as compound,
-        unnest(words || compound || array(
-          select '-' || substr(compound, start_index)
-          from generate_series(2, length(compound)) as start_index
-          where start_index between 4 and length(compound) - 5 or compound ~ '${UNSPACED_SCRIPTS}'
-        )) as term
-      where term <> ''
-    ));
+        array_to_string(words, '') as compound
+      where tag is not null
+      order by tag_index
+    );
+
+  create function merge_terms(vectors tsvector[]) returns tsvector immutable parallel safe
+    return array_to_tsvector(array(select unnest(tsvector_to_array(unnest(vectors)))));
 
   -- The line breaks keep a keyword from matching across two fields.
   create function get_keyword_text(title text, hook_pattern text, tags text[]) returns text
@@ -60,6 +63,9 @@ const FUNCTION_DEFINITIONS = String.raw`
         as pair (first_character, second_character)
     );
 `;
+
+// Every search reads the whole pending list, so it is limited to 256 kB instead of 4 MB.
+const INVERTED_INDEX_OPTIONS = 'with (gin_pending_list_limit = 256) where niche_key is null';
 
 const TABLE_DEFINITIONS = `
   create table trends (
@@ -81,7 +87,8 @@ const TABLE_DEFINITIONS = `
     metrics jsonb not null default '{}'
       check (jsonb_typeof(metrics) = 'object' and not metrics @? 'strict $.* ? (@.type() != "number")'),
     niche_key text collate "C",
-    tag_terms tsvector generated always as (get_tag_terms(tags)) stored,
+    terms_by_tag tsvector[] generated always as (list_tag_terms(tags)) stored,
+    tag_terms tsvector generated always as (merge_terms(list_tag_terms(tags))) stored,
     keyword_text text collate "C"
       generated always as (get_keyword_text(title, hook_pattern, tags)) stored
   );
@@ -89,9 +96,9 @@ const TABLE_DEFINITIONS = `
   create extension if not exists pg_trgm;
   create index on trends (momentum desc, id, platform, expires_at) where niche_key is null;
   create index on trends (platform, format, momentum desc, id, expires_at) where niche_key is null;
-  create index on trends using gin (tag_terms) where niche_key is null;
-  create index on trends using gin (keyword_text gin_trgm_ops) where niche_key is null;
-  create index on trends using gin (get_bigrams(keyword_text));
+  create index on trends using gin (tag_terms) ${INVERTED_INDEX_OPTIONS};
+  create index on trends using gin (keyword_text gin_trgm_ops) ${INVERTED_INDEX_OPTIONS};
+  create index on trends using gin (get_bigrams(keyword_text)) ${INVERTED_INDEX_OPTIONS};
   create index on trends (niche_key) where niche_key is not null;
 
   create table trend_observations (

@@ -94,6 +94,12 @@ export default defineConfig(
     rules: {
       ...Object.assign({}, ...typescript.configs.strict.map((config) => config.rules)),
       '@typescript-eslint/consistent-type-imports': 'error',
+      // React Navigation's route types are registered by merging into a global namespace.
+      '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },

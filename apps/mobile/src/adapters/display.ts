@@ -1,0 +1,17 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import * as SplashScreen from 'expo-splash-screen';
+
+import type { Display } from '../services/services.ts';
+
+/** Call before the first render: it holds the splash screen until `hideSplashScreen`. */
+export function createDisplay(): Display {
+  void SplashScreen.preventAutoHideAsync();
+
+  return {
+    hideSplashScreen: SplashScreen.hide,
+    keepAwake() {
+      void activateKeepAwakeAsync();
+      return () => void deactivateKeepAwake();
+    },
+  };
+}

@@ -1,0 +1,82 @@
+export const LIGHT_COLORS = {
+  background: '#F6F5F1',
+  surface: '#FFFFFF',
+  surfaceMuted: '#ECEAE4',
+  surfaceEmphasis: '#16170F',
+  onEmphasis: '#FFFFFF',
+  onEmphasisSecondary: '#C3C5B8',
+  /** Tracks and dividers on `surfaceEmphasis`. */
+  onEmphasisMuted: '#FFFFFF24',
+  border: '#E2DFD7',
+  /** The outline of an unselected control, with a contrast of 3:1. */
+  borderStrong: '#8B8C82',
+  text: '#16170F',
+  textSecondary: '#62635A',
+  primary: '#16170F',
+  onPrimary: '#FFFFFF',
+  accent: '#D5F65B',
+  accentBackground: '#EBF5C6',
+  onAccent: '#16170F',
+  success: '#1B6E3C',
+  successBackground: '#DFF3E3',
+  warning: '#855400',
+  warningBackground: '#FCEFCB',
+  danger: '#B92A1F',
+  dangerBackground: '#FCE4E0',
+  instagram: '#B0205F',
+  instagramBackground: '#FCE3EE',
+  tiktok: '#006B70',
+  tiktokBackground: '#D5F3F2',
+  youtube: '#B3300F',
+  youtubeBackground: '#FFE6DB',
+  linkedin: '#0A5AAD',
+  linkedinBackground: '#DEECFB',
+};
+
+export type Colors = typeof LIGHT_COLORS;
+export type ColorName = keyof Colors;
+
+export const DARK_COLORS: Colors = {
+  ...LIGHT_COLORS,
+  background: '#0F100C',
+  surface: '#1B1C17',
+  surfaceMuted: '#282A22',
+  surfaceEmphasis: '#262B14',
+  border: '#2F3129',
+  borderStrong: '#76786D',
+  text: '#F4F4EC',
+  textSecondary: '#A6A89B',
+  primary: '#D5F65B',
+  onPrimary: '#16170F',
+  accentBackground: '#3F4A1E',
+  success: '#7FDC9C',
+  successBackground: '#16301F',
+  warning: '#F3C565',
+  warningBackground: '#362A0E',
+  danger: '#FF9285',
+  dangerBackground: '#3C1A16',
+  instagram: '#FF92BF',
+  instagramBackground: '#3A1727',
+  tiktok: '#6ADEDD',
+  tiktokBackground: '#0F3132',
+  youtube: '#FF9E7D',
+  youtubeBackground: '#3C1E13',
+  linkedin: '#8CC2FF',
+  linkedinBackground: '#132A44',
+};
+
+/** Pairs of a text colour and the background that it is legible on. */
+export const TINTS = {
+  neutral: { foreground: 'textSecondary', background: 'surfaceMuted' },
+  secondary: { foreground: 'text', background: 'surfaceMuted' },
+  primary: { foreground: 'onPrimary', background: 'primary' },
+  accent: { foreground: 'onAccent', background: 'accent' },
+  success: { foreground: 'success', background: 'successBackground' },
+  warning: { foreground: 'warning', background: 'warningBackground' },
+  danger: { foreground: 'danger', background: 'dangerBackground' },
+  instagram: { foreground: 'instagram', background: 'instagramBackground' },
+  tiktok: { foreground: 'tiktok', background: 'tiktokBackground' },
+  youtube: { foreground: 'youtube', background: 'youtubeBackground' },
+  linkedin: { foreground: 'linkedin', background: 'linkedinBackground' },
+} satisfies Record<string, { foreground: ColorName; background: ColorName }>;
+export type Tint = keyof typeof TINTS;

@@ -1,0 +1,3 @@
+export function AdaptDraftScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AuditSourceScreen(): null {
+  return null;
+}

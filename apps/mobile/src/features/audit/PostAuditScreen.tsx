@@ -1,0 +1,3 @@
+export function PostAuditScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PostBuilderScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CarouselExportScreen(): null {
+  return null;
+}

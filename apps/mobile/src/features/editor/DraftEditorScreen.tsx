@@ -1,0 +1,3 @@
+export function DraftEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ScriptEditorScreen(): null {
+  return null;
+}

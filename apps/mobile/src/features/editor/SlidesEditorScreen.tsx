@@ -1,0 +1,3 @@
+export function SlidesEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FillWeekScreen(): null {
+  return null;
+}

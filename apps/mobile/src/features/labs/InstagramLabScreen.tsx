@@ -1,0 +1,3 @@
+export function InstagramLabScreen(): null {
+  return null;
+}

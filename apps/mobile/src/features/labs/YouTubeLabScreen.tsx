@@ -1,0 +1,3 @@
+export function YouTubeLabScreen(): null {
+  return null;
+}

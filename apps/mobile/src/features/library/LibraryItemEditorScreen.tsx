@@ -1,0 +1,3 @@
+export function LibraryItemEditorScreen(): null {
+  return null;
+}

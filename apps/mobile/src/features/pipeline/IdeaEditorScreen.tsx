@@ -1,0 +1,3 @@
+export function IdeaEditorScreen(): null {
+  return null;
+}

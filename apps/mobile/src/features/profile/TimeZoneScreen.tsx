@@ -1,0 +1,3 @@
+export function TimeZoneScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TrendDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VoiceScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WatchlistScreen(): null {
+  return null;
+}

@@ -20,11 +20,16 @@ export async function insertTrends(database, trends) {
   });
 }
 
-/** Signs in a new creator with the given profile fields and watch items, and returns the feed. */
-export async function fetchFeed(server, { watch = [], ...profile } = {}) {
+/** Signs in a new creator with the given profile fields and watch items. */
+export async function createCreator(server, { watch = [], ...profile } = {}) {
   const device = await server.signIn();
   await device.saveRecords({ profile: [buildProfile(profile)], watch });
+  return device;
+}
 
+/** Returns the feed of a new creator. */
+export async function fetchFeed(server, creatorOptions) {
+  const device = await createCreator(server, creatorOptions);
   const { status, body } = await device.sendRequest('GET', '/v1/trends');
   if (status !== 200) throw new Error(`Feed failed with status ${status}: ${body.message}`);
   return body.trends;

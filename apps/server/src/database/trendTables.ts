@@ -26,4 +26,14 @@ export interface TrendTables {
     nicheKey: string | null;
   };
   trendObservations: TrendObservation & { trendId: string };
+
+  collectorRefreshes: {
+    source: string;
+    targetKey: string;
+    attemptedAt: string;
+    isSuccessful: boolean;
+  };
+  quotaReservations: { source: string; keyHash: string; expiresAt: string };
+  /** Sources that reported an exhausted quota before the reservations reached the limit. */
+  quotaExhaustions: { source: string; resetsAt: string };
 }

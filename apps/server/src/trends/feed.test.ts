@@ -137,6 +137,20 @@ describe('with more trends than the feed holds', () => {
   });
 });
 
+test('matches far below the top trends are found through the indexes', async () => {
+  await insertTrends(server.database, [
+    buildTrend({ id: 'niche', momentum: 3, tags: ['fitnesstok'] }),
+    buildTrend({ id: 'long-keyword', momentum: 2, title: 'Myth or fact?' }),
+    buildTrend({ id: 'short-keyword', momentum: 1, title: 'Couch to 5K' }),
+    ...Array.from({ length: 2_000 }, () => buildTrend({ momentum: 90 })),
+  ]);
+  const watch = ['myth', '5k'].map((keyword) => buildWatchItem({ keyword }));
+
+  const ids = await fetchFeedIds({ watch });
+
+  expect(ids.slice(0, 3)).toEqual(['niche', 'long-keyword', 'short-keyword']);
+});
+
 describe('a conditional request', () => {
   async function prepareConditionalRequest() {
     const device = await server.signIn();

@@ -10,7 +10,7 @@ const UNSPACED_SCRIPTS = String.raw`[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u30
 
 const FUNCTION_DEFINITIONS = String.raw`
   create function fold_case(value text) returns text immutable parallel safe
-    return replace(lower(normalize(value, nfkc) collate "und-x-icu"), 'ς', 'σ');
+    return replace(lower(normalize(value, nfc) collate "und-x-icu"), 'ς', 'σ');
 
   create function remove_accents(value text) returns text immutable parallel safe
     return normalize(regexp_replace(normalize(value, nfkd), '[\u0300-\u036f]', '', 'g'), nfc);

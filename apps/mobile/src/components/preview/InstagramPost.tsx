@@ -1,0 +1,83 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Camera from 'lucide-react-native/icons/camera';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Heart from 'lucide-react-native/icons/heart';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Send from 'lucide-react-native/icons/send';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../ui/Card.tsx';
+import { Icon } from '../../ui/Icon.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { useColors } from '../../ui/theme.ts';
+import { spacing } from '../../ui/tokens.ts';
+import { PageDots } from '../slides/PageDots.tsx';
+import { useSlideDeck } from '../slides/slideDeck.ts';
+import { SlidePager } from '../slides/SlidePager.tsx';
+
+import { Avatar } from './Avatar.tsx';
+import type { FeedPostProps } from './feedPost.ts';
+import { FeedText } from './FeedText.tsx';
+import { MediaPlaceholder } from './MediaPlaceholder.tsx';
+
+export function InstagramPost({ draft, width }: FeedPostProps): ReactNode {
+  const colors = useColors();
+  const deck = useSlideDeck(draft);
+  const [slideIndex, setSlideIndex] = useState(0);
+  const isReel = draft.script.length > 0;
+
+  return (
+    <Card variant="rows">
+      <View style={styles.header}>
+        <Avatar size={28} />
+        <Text variant="control">you</Text>
+      </View>
+
+      {draft.slides.length > 0 ? (
+        <SlidePager deck={deck} slideWidth={width} onIndexChange={setSlideIndex} />
+      ) : (
+        <MediaPlaceholder
+          icon={isReel ? Clapperboard : Camera}
+          label={isReel ? 'Your Reel' : 'Your photo'}
+          minHeight={width}
+          color={colors.instagram}
+          backgroundColor={colors.instagramBackground}
+        />
+      )}
+
+      <View style={styles.footer}>
+        <View style={styles.actions}>
+          <View style={styles.reactions}>
+            <Icon source={Heart} />
+            <Icon source={MessageCircle} />
+            <Icon source={Send} />
+          </View>
+          <PageDots count={draft.slides.length} currentIndex={slideIndex} />
+          <View style={styles.bookmark}>
+            <Icon source={Bookmark} />
+          </View>
+        </View>
+        <FeedText
+          draft={draft}
+          placeholder="Your caption shows here"
+          prefix={<Text variant="label">you </Text>}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  footer: { gap: spacing.sm, padding: spacing.md },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+  reactions: { flex: 1, flexDirection: 'row', gap: spacing.md, minWidth: 96 },
+  bookmark: { flex: 1, alignItems: 'flex-end' },
+});

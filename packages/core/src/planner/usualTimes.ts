@@ -27,3 +27,13 @@ export function suggestSlotTime(slots: readonly SlotTime[], now: DateTime): Slot
   while (occupiedDates.has(date) || isInPast({ date, time }, now)) date = addDays(date, 1);
   return { date, time };
 }
+
+/** The most frequent usual time that is free and in the future on `date`, or else the most frequent. */
+export function suggestTimeOnDate(slots: readonly SlotTime[], date: string, now: DateTime): string {
+  const usualTimes = getUsualTimes(slots);
+  const occupiedTimes = slots.filter((slot) => slot.date === date).map((slot) => slot.time);
+  const freeTime = usualTimes.find(
+    (time) => !occupiedTimes.includes(time) && !isInPast({ date, time }, now),
+  );
+  return freeTime ?? usualTimes[0] ?? DEFAULT_TIMES[0];
+}

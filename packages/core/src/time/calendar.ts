@@ -27,3 +27,20 @@ export function getWeekDates(date: string): string[] {
   const weekStart = getWeekStart(date);
   return Array.from({ length: 7 }, (_, index) => addDays(weekStart, index));
 }
+
+/** The number of weeks from the week of `fromDate` to the week of `toDate`. */
+export function getWeekOffset(fromDate: string, toDate: string): number {
+  return parseDate(getWeekStart(toDate)).diff(parseDate(getWeekStart(fromDate)), 'weeks').weeks;
+}
+
+/** The first day of the month that is `monthOffset` months after the month of `date`. */
+export function getMonthStart(date: string, monthOffset = 0): string {
+  return getIsoDate(parseDate(date).startOf('month').plus({ months: monthOffset }));
+}
+
+/** Every date of the month that contains `date`. */
+export function getMonthDates(date: string): string[] {
+  const monthStart = getMonthStart(date);
+  const dayCount = parseDate(date).endOf('month').day;
+  return Array.from({ length: dayCount }, (_, index) => addDays(monthStart, index));
+}

@@ -1,10 +1,15 @@
 import { DateTime } from 'luxon';
 
-import { addDays, getIsoDate, getWeekStart, parseDate } from './calendar.ts';
+import { addDays, getIsoDate, getWeekOffset, getWeekStart, parseDate } from './calendar.ts';
 
 /** `format` is a Luxon format string. The default gives "24 Jan". */
 export function formatDate(date: string, format = 'd LLL'): string {
   return parseDate(date).toFormat(format);
+}
+
+/** "Wednesday 13 January". */
+export function formatLongDate(date: string): string {
+  return formatDate(date, 'cccc d LLLL');
 }
 
 function formatDateWithOtherYear(date: string, today: string): string {
@@ -24,6 +29,15 @@ export function formatWeekRange(weekStart: string, monthFormat: 'LLL' | 'LLLL' =
     return `${formatDate(weekStart)} – ${formatDate(weekEnd)}`;
   }
   return `${formatDate(weekStart, 'd')} – ${formatDate(weekEnd, `d ${monthFormat}`)}`;
+}
+
+/** "This week", "Next week", "Last week", "In 3 weeks" or "3 weeks ago". */
+export function formatRelativeWeek(date: string, today: string): string {
+  const weekOffset = getWeekOffset(today, date);
+  if (weekOffset === 0) return 'This week';
+  if (weekOffset === 1) return 'Next week';
+  if (weekOffset === -1) return 'Last week';
+  return weekOffset > 0 ? `In ${weekOffset} weeks` : `${-weekOffset} weeks ago`;
 }
 
 /** Formats an HH:mm time as "18:00" or "6:00 PM". */

@@ -1,0 +1,79 @@
+import { formatDate } from '@creator-planner/core/time/dateText';
+import { useNavigation } from '@react-navigation/native';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { DraftRow } from '../../components/drafts/DraftRow.tsx';
+import type { ScheduleRequest } from '../../components/schedule/ScheduleSheet.tsx';
+import { useDraftSummaries } from '../../data/drafts/useDraftSummaries.ts';
+import { AddButton } from '../../ui/AddButton.tsx';
+import { CardSegment, getSegmentPosition } from '../../ui/Card.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { Sheet, SheetList } from '../../ui/Sheet.tsx';
+import { spacing } from '../../ui/tokens.ts';
+import type { SheetController } from '../../ui/useSheet.ts';
+
+interface DraftListProps {
+  onSelectDraft: (draftId: string) => void;
+  onWritePost: () => void;
+}
+
+function DraftList({ onSelectDraft, onWritePost }: DraftListProps): ReactNode {
+  const summaries = useDraftSummaries();
+  const options = [
+    ...summaries.filter(({ slot }) => !slot),
+    ...summaries.filter(({ slot }) => slot && !slot.posted),
+  ];
+  const writeAction = { label: 'Write a new post', onPress: onWritePost };
+
+  if (options.length === 0) {
+    return (
+      <EmptyState
+        icon={SquarePen}
+        title="No drafts to schedule"
+        message="Start with a topic and you’ll have one in a minute."
+        action={writeAction}
+      />
+    );
+  }
+
+  return (
+    <SheetList
+      data={options}
+      keyExtractor={({ draft }) => draft.id}
+      ListHeaderComponent={<AddButton {...writeAction} style={styles.writeButton} />}
+      renderItem={({ item, index }) => (
+        <CardSegment {...getSegmentPosition(index, options.length)}>
+          <DraftRow summary={item} onPress={() => onSelectDraft(item.draft.id)} />
+        </CardSegment>
+      )}
+    />
+  );
+}
+
+interface DraftPickerSheetProps {
+  /** Opened with the date that the post is for. */
+  state: SheetController<string>;
+  /** Called after the sheet has closed. */
+  onSelect: (request: ScheduleRequest) => void;
+}
+
+export function DraftPickerSheet({ state, onSelect }: DraftPickerSheetProps): ReactNode {
+  const navigation = useNavigation();
+  const date = state.value;
+  if (date === undefined) return null;
+
+  return (
+    <Sheet state={state} title={`Pick a draft for ${formatDate(date, 'ccc d LLL')}`} hasList>
+      <DraftList
+        onSelectDraft={(draftId) => state.close(() => onSelect({ draftId, date }))}
+        onWritePost={() => state.close(() => navigation.navigate('PostBuilder'))}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  writeButton: { marginBottom: spacing.md },
+});

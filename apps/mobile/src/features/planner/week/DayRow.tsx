@@ -1,0 +1,121 @@
+import type { PlannerDay } from '@creator-planner/core/planner/periods';
+import { getIsoDate } from '@creator-planner/core/time/calendar';
+import { formatDate, formatLongDate } from '@creator-planner/core/time/dateText';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { type LayoutChangeEvent, View } from 'react-native';
+
+import { useNow } from '../../../data/useNow.ts';
+import { AddButton } from '../../../ui/AddButton.tsx';
+import { Icon } from '../../../ui/Icon.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { createStyles } from '../../../ui/theme.ts';
+import { radii, sizes, spacing } from '../../../ui/tokens.ts';
+import { Touchable } from '../../../ui/Touchable.tsx';
+
+interface DayRowProps {
+  day: PlannerDay;
+  isDropTarget: boolean;
+  onAddPost: () => void;
+  onLayout: (event: LayoutChangeEvent) => void;
+  /** The cards of the day's posts. */
+  children: ReactNode;
+}
+
+export const DATE_COLUMN_WIDTH = sizes.touchTarget + spacing.sm;
+
+// The date column has a fixed width.
+const MAX_FONT_SCALE = 1.3;
+
+function DateLabel({ date }: { date: string }): ReactNode {
+  const styles = useStyles();
+  const isToday = date === getIsoDate(useNow());
+
+  return (
+    <View aria-hidden style={[styles.dateLabel, isToday && styles.todayLabel]}>
+      <Text
+        variant="badge"
+        color={isToday ? 'onAccent' : 'textSecondary'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {formatDate(date, 'ccc')}
+      </Text>
+      <Text
+        variant="subheading"
+        color={isToday ? 'onAccent' : 'text'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {formatDate(date, 'd')}
+      </Text>
+    </View>
+  );
+}
+
+export function DayRow({
+  day: { date, posts },
+  isDropTarget,
+  onAddPost,
+  onLayout,
+  children,
+}: DayRowProps): ReactNode {
+  const styles = useStyles();
+  const addLabel = `Add a post on ${formatLongDate(date)}`;
+
+  if (posts.length === 0) {
+    return (
+      <View onLayout={onLayout} style={styles.row}>
+        <View style={styles.dateColumn}>
+          <DateLabel date={date} />
+        </View>
+        <AddButton
+          label={isDropTarget ? `Move to ${formatDate(date, 'cccc')}` : 'Add a post'}
+          aria-label={addLabel}
+          onPress={onAddPost}
+          style={[styles.posts, isDropTarget && styles.dropTarget]}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <View onLayout={onLayout} style={styles.row}>
+      <Touchable aria-label={addLabel} onPress={onAddPost} style={styles.dateColumn}>
+        <DateLabel date={date} />
+        <View style={styles.addIcon}>
+          <Icon source={Plus} size={12} />
+        </View>
+      </Touchable>
+      <View collapsable={false} style={[styles.posts, isDropTarget && styles.dropTarget]}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: { flexDirection: 'row', paddingVertical: spacing.xs },
+  dateColumn: { width: DATE_COLUMN_WIDTH, alignItems: 'center', paddingRight: spacing.sm },
+  dateLabel: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    paddingTop: spacing.xs,
+    paddingBottom: 2,
+    borderRadius: radii.field,
+  },
+  todayLabel: { backgroundColor: colors.accent },
+  addIcon: {
+    marginTop: -spacing.xs,
+    padding: 2,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  posts: { flex: 1, gap: spacing.sm, borderRadius: radii.field },
+  // The shadow draws the outline without changing the row's height during a drag.
+  dropTarget: {
+    borderColor: colors.accentBackground,
+    backgroundColor: colors.accentBackground,
+    boxShadow: `0 0 0 2px ${colors.primary}`,
+  },
+}));

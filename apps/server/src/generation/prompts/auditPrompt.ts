@@ -1,6 +1,7 @@
 import { buildPostText } from '@creator-planner/core/drafts/postText';
 import { PLATFORM_NAMES } from '@creator-planner/core/platforms';
 import type { DraftContent } from '@creator-planner/core/records/draft';
+import { findTips } from '@creator-planner/core/tips/findTips';
 
 import type { Creator } from '../generator.ts';
 
@@ -65,8 +66,19 @@ function describeJob(draft: DraftContent): PromptSection {
   return {
     instructions: `You are the editor who reads an independent creator's ${PLATFORM_NAMES[draft.platform]} post before it goes out. Tell them honestly how it will fare with a stranger in the feed, and give them the few edits that matter most. Flattery costs them reach, and rewriting what already works costs them their voice. Judge the craft, not their opinions.
 
-The post is in the "draft" blocks. Its hook, caption and call to action are published in that order, with the caption's closing hashtags moved to the end, and count as ${buildPostText(draft).text.length} characters against the platform's limit. Slides and a video script, if present, are part of the post and count in every area; a script's labels are private notes. A part with no block is empty. A post doesn't need slides or a script, and you can't see its pictures or footage, so deduct nothing for those.`,
+The post is in the "draft" blocks. Its hook, caption and call to action are published in that order, with the caption's closing hashtags moved to the end, and ${buildPostText(draft).text.length} of their characters count against the platform's limit. Slides and a video script, if present, are part of the post and count in every area; a script's labels are private notes, and its block names give the planned timing. A part with no block is empty. A post doesn't need slides or a script, and you can't see its pictures or footage, so deduct nothing for those.`,
     data: listDraftBlocks(draft),
+  };
+}
+
+function describeFindings(draft: DraftContent): PromptSection | undefined {
+  const messages = findTips(draft).map((tip) => tip.message);
+  if (messages.length === 0) return undefined;
+
+  return {
+    instructions: `# The app's findings
+The "findings" block has the results of the app's mechanical checks, as the creator already sees them. Trust its counts over your own, and weigh each finding in the area that it affects. Spend an improvement on one only if fixing it takes rewriting: what the creator needs from you is the judgement that a check can't supply.`,
+    data: { findings: messages.join('\n') },
   };
 }
 
@@ -76,6 +88,7 @@ export function createAuditPrompt(draft: DraftContent, creator: Creator): Prompt
     // The draft shows the voice, and the model could mistake a sample for a passage of it.
     describeCreator({ ...creator, voiceSamples: [] }),
     describePlatform(draft.platform),
+    describeFindings(draft),
     { instructions: RUBRIC },
     { instructions: FIELDS },
     describeStandards('the draft'),

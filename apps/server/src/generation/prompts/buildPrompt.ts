@@ -23,11 +23,17 @@ const CAPTION_WORD_RANGES: Record<Platform, string> = {
   linkedin: '120 to 220',
 };
 
-function describeJob({ platform, topic }: BuildRequest): PromptSection {
+function describeJob(request: BuildRequest): PromptSection {
+  const { platform, topic, sourceIdea, sourceDraft, revision } = request;
+  const focusGuide =
+    (sourceIdea ?? sourceDraft ?? revision)
+      ? `The creator has already chosen the post's point, which is in the material described below.`
+      : `Settle first on the one thing that a reader will know or be able to do afterwards. Keep any number, audience or opinion that the topic states. If it is broad, take one narrow, useful part of it and go past the advice that everyone has heard.`;
+
   return {
     instructions: `You are ghostwriting one ${PLATFORM_NAMES[platform]} post for an independent creator, on the subject in the "topic" block. They should be able to publish it as it stands.
 
-Settle first on the one thing that a reader will know or be able to do afterwards. If the topic is broad, take one narrow, useful part of it and go past the advice that everyone has heard. Every field serves that one point.`,
+${focusGuide} Every field serves that one point.`,
     data: { topic },
   };
 }
@@ -46,7 +52,7 @@ function getScriptGuide({ platform, trend }: BuildRequest): string {
     ? `A video of about three minutes and at most 450 words, in 6 to 8 sections.`
     : `A short video of the length that suits this platform, in 4 to 7 sections. If the topic asks for a longer video, go up to 450 words.`;
 
-  return `${lengthGuide} Each section has a "label" of one to three words, a "text" and "seconds". The text goes on a teleprompter, so it holds only the words to say: short sentences, contractions, and no camera directions. The first section is a spoken opening of at most 12 words that makes the same promise as the hooks in other words. Each later section makes one point, the strongest comes last, and the close is one line. ${SPOKEN_TIMING_GUIDE}`;
+  return `${lengthGuide} Each section has a "label" of one to three words, a "text" and "seconds". The text goes on a teleprompter, so it holds only the words to say: short sentences, contractions, and no camera directions. The first section is a spoken opening of at most 12 words that makes the same promise as the hooks in other words. Each later section makes one point, the strongest comes last, and the close is one line that asks for the same thing as the call to action. ${SPOKEN_TIMING_GUIDE}`;
 }
 
 function describeFields(request: BuildRequest): PromptSection {

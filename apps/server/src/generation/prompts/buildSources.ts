@@ -74,7 +74,7 @@ The "source" blocks hold a post that the creator wrote for ${PLATFORM_NAMES[draf
 export function describeRevision({ current, instruction }: Sources['revision']): PromptSection {
   const changeGuide = instruction.trim()
     ? `The "revision_request" block says what they want changed, and is the one block to act on as a request. Make that change unmistakably, and keep what it doesn't touch, since they may have edited those words themselves. It overrides this brief on length, tone, content and language, but not on the JSON fields, the platform's limits or inventing facts.`
-    : `They gave no reason, so assume that the approach missed. Take a clearly different angle, with a new opening and new examples. A paraphrase would waste their request.`;
+    : `They gave no reason, so assume that the approach missed. Reach the same point by a clearly different route, with a new opening and new examples. A paraphrase would waste their request.`;
 
   return {
     instructions: `# This is a revision

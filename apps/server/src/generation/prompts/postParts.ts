@@ -1,6 +1,6 @@
 import { MAX_SLIDE_COUNT } from '@creator-planner/core/records/draft';
 
-export const HOOK_GUIDE = `Each is one line of about 12 words or fewer that makes sense to a stranger and promises only what the post delivers. The creator will pick one, so the rest of the post must follow from any of them. Put the strongest first. Give each a different angle, because rewordings of one thought are no choice. Angles to draw from:
+export const HOOK_GUIDE = `Each is one line of about 12 words or fewer that makes sense to a stranger and promises only what the post delivers. The creator will pick one, so the rest of the post must follow from any of them. Put the strongest first, unless this brief gives the first a pattern to follow. Give each a different angle, because rewordings of one thought are no choice. Angles to draw from:
 - a moment that the reader recognizes from their own day
 - a common belief, contradicted
 - a concrete result, and how little it takes

@@ -48,7 +48,10 @@ describe.each([
   });
 
   test('has all text of the creator inside blocks that the text cannot close', () => {
-    const undelimitedText = prompt.data.replace(/<material name="\w+">[^<]+<\/material>/g, '');
+    const undelimitedText = prompt.data.replace(
+      /<material name="\w+">.*?<[\s/]*material\s*>/gis,
+      '',
+    );
 
     expect(prompt.data).toContain('MARKER');
     expect(undelimitedText.trim()).toBe('');
@@ -100,4 +103,10 @@ test('an audit prompt has every field of the draft verbatim', () => {
   const { data } = createAuditPrompt(fullDraft, buildCreator());
 
   expect(listDraftTexts(fullDraft).filter((field) => !data.includes(`\n${field}\n`))).toEqual([]);
+});
+
+test('an audit prompt has the findings of the live tips', () => {
+  const { data } = createAuditPrompt(buildDraft({ hook: 'Try [product] today' }), buildCreator());
+
+  expect(data).toMatch(/<material name="findings">\n.*\[product\]/);
 });

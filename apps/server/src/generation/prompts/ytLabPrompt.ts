@@ -26,7 +26,7 @@ const FIELDS = `# What to write
 - a common belief, challenged
 - a comparison
 - a first-person experiment, only if the topic says that the creator does it
-No emoji, hashtags, angle brackets or placeholders, and at most one word in capitals.
+No emoji, hashtags, angle brackets or placeholders, and at most one word in ALL CAPITALS.
 
 "thumbnails": ${THUMBNAIL_COUNT.max} concepts, strongest first, that the creator could photograph with a phone. Vary the kind: a face reacting, an object in close-up, two things side by side, the moment before something happens. Each has:
 - "subject": the one focal subject and what it is doing, in up to 10 words, addressed to the creator ("You, holding the burnt loaf"). It must be recognizable at the size of a postage stamp.

@@ -95,6 +95,8 @@ export async function startModelServer(initialReply: ModelReply = {}): Promise<M
     requests.push(modelRequest);
     await sendReply(response, protocol, reply);
   });
+  // With the default of 5 s, a client under load reuses a connection just as it is closed.
+  server.keepAliveTimeout = 120_000;
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`;
 

@@ -131,3 +131,13 @@ test.each([
     additionalProperties: false,
   });
 });
+
+test('tokens that arrive together are reported in few partials, without losing text', async () => {
+  const output = { ...SAMPLE_STRUCTURE, angle: 'word'.repeat(1_000) };
+  const onPartial = vi.fn();
+
+  await structureIdea('anthropic', { output }, { onPartial });
+
+  expect(onPartial.mock.calls.length).toBeLessThan(200);
+  expect(onPartial).toHaveBeenLastCalledWith(output);
+});

@@ -1,3 +1,4 @@
+import { wrapLanguageModel } from '@ai-sdk/core';
 import { buildOutputSchema } from '@creator-planner/core/generation/build';
 
 import type { ModelConfig } from '../../config.ts';
@@ -9,6 +10,7 @@ import { createIgLabPrompt } from '../prompts/igLabPrompt.ts';
 import { createStructurePrompt } from '../prompts/structurePrompt.ts';
 import { createYtLabPrompt } from '../prompts/ytLabPrompt.ts';
 
+import { deltaBatchingMiddleware } from './deltaBatching.ts';
 import { createModelSettings } from './modelSettings.ts';
 import { streamOutput } from './streamOutput.ts';
 import {
@@ -20,7 +22,11 @@ import {
 } from './taskFormats.ts';
 
 export function createModelGenerator(config: ModelConfig): Generator {
-  const settings = createModelSettings(config);
+  const { model, ...providerSettings } = createModelSettings(config);
+  const settings = {
+    ...providerSettings,
+    model: wrapLanguageModel({ model, middleware: deltaBatchingMiddleware }),
+  };
 
   return {
     isSample: false,

@@ -1,5 +1,5 @@
 import { createAnthropic } from '@ai-sdk/anthropic';
-import type { LanguageModel } from '@ai-sdk/core';
+import type { wrapLanguageModel } from '@ai-sdk/core';
 import { createOpenAI } from '@ai-sdk/openai';
 import { createOpenAICompatible } from '@ai-sdk/openai-compatible';
 
@@ -7,7 +7,7 @@ import type { ModelConfig } from '../../config.ts';
 
 /** The options of `streamText` that depend on the provider. */
 export interface ModelSettings {
-  model: LanguageModel;
+  model: ReturnType<typeof wrapLanguageModel>;
   /** Reasoning delays the first text. A model that cannot disable it gets its lowest effort. */
   reasoning?: 'none';
   providerOptions?: { openai: { store: false; reasoningSummary: null } };

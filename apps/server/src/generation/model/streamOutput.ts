@@ -12,7 +12,7 @@ import type { Prompt } from '../prompts/prompt.ts';
 import type { ModelSettings } from './modelSettings.ts';
 import type { OutputFormat } from './outputFormat.ts';
 
-/** About what a fast model writes within the timeout, and twice the longest English output. */
+/** Bounds the cost of a call. The prompts ask for at most about 1,000 words. */
 const MAX_OUTPUT_TOKEN_COUNT = 4_000;
 const BUSY_STATUS_CODES = new Set<number | undefined>([429, 503, 529]);
 

@@ -34,8 +34,12 @@ async function* readEvents(response) {
 }
 
 /** Starts a generation as `device`. `events` is an async iterator, and `stop` disconnects. */
-export async function startGeneration(server, device, request = buildGenerationRequest()) {
-  const abortController = new AbortController();
+export async function startGeneration(
+  server,
+  device,
+  request = buildGenerationRequest(),
+  abortController = new AbortController(),
+) {
   const response = await fetch(`${server.url}/v1/generations`, {
     method: 'POST',
     headers: { authorization: `Bearer ${device.token}`, 'content-type': 'application/json' },

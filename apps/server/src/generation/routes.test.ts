@@ -15,6 +15,13 @@ import { startTestServer } from '../../../../test/support/testServer.ts';
 const server = await startTestServer();
 afterAll(server.close);
 
+async function countBlockedQueries() {
+  const { rows } = await sql`
+    select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
+  `.execute(server.database);
+  return rows.length;
+}
+
 test('a generation streams a partial, then the result with its usage', async () => {
   const { events } = await startGeneration(server, await server.signIn());
 
@@ -74,6 +81,25 @@ test('more generations than the pool has connections stream at once', async () =
 
   expect(rows).toEqual([{ value: 1 }]);
   expect(events.filter(({ type }) => type === 'result')).toHaveLength(30);
+});
+
+test('the generator is not called for a creator who disconnects before the stream', async () => {
+  const device = await server.signIn();
+  const callCount = server.generator.calls.length;
+
+  await server.database.transaction().execute(async (transaction) => {
+    await sql`lock table generation_logs`.execute(transaction);
+    const abortController = new AbortController();
+    const generation = startGeneration(server, device, buildGenerationRequest(), abortController);
+    await expect.poll(countBlockedQueries, { timeout: 10_000 }).toBe(1);
+    abortController.abort();
+    await expect(generation).rejects.toThrow('aborted');
+    // A round trip, during which the server receives the disconnect.
+    await server.sendRequest('GET', '/health');
+  });
+  await requestGeneration(server, device);
+
+  expect(server.generator.calls).toHaveLength(callCount + 1);
 });
 
 test('a request without a session is rejected', async () => {

@@ -33,6 +33,8 @@ export function registerGenerationRoutes(server: TypedServer, context: ServerCon
     const runTask = await prepareTask(context, userId, body);
     const { timezone, ...creator } = await selectCreator(context.database, userId);
     const charge = await chargeGeneration(context, userId, timezone);
+    // The creator stopped during the queries. Fastify would log a stream sent now as an error.
+    if (reply.raw.destroyed) return undefined;
 
     const stream = new EventStream();
     const options: CallOptions = {

@@ -6,10 +6,13 @@ import { SAMPLE_ASSESSMENT } from '../../../../../dev/server/sampleOutputs.ts';
 import { buildDraft, buildWrite } from '../../../../../test/support/builders.ts';
 import {
   buildAuditRequest,
+  buildCallOptions,
   requestGeneration,
   startGeneration,
 } from '../../../../../test/support/generationClient.ts';
 import { startTestServer } from '../../../../../test/support/testServer.ts';
+
+import { auditDraft } from './auditDraft.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -78,6 +81,20 @@ test('a partial has no scores', async () => {
   const [partial] = await Array.fromAsync(generation.events);
 
   expect(partial.output).toEqual({ improvements: [{ area: 'cta' }] });
+});
+
+test('an improvement that cites a passage outside the draft is not stored', async () => {
+  const improvements = [{ ...SAMPLE_ASSESSMENT.improvements[0], originalText: 'Not in the draft' }];
+  const generator = {
+    isSample: false,
+    audit: async () => ({ ...SAMPLE_ASSESSMENT, improvements }),
+  };
+  const device = await signInWithDraft();
+  const target = { userId: device.uid, draftId: draft.id, content: draft };
+
+  await auditDraft({ ...server, generator }, target, buildCallOptions());
+
+  expect(await device.listRecords('audits')).toMatchObject([{ improvements: [] }]);
 });
 
 test('contentHash identifies the audited text when the draft is edited meanwhile', async () => {

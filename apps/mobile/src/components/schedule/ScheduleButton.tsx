@@ -1,0 +1,40 @@
+import type { SlotTime } from '@creator-planner/core/records/slot';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { useRecord } from '../../data/useRecords.ts';
+import { Button } from '../../ui/Button.tsx';
+import type { IconSource } from '../../ui/Icon.tsx';
+import { useSheet } from '../../ui/useSheet.ts';
+
+import { type ScheduleRequest, ScheduleSheet } from './ScheduleSheet.tsx';
+
+interface ScheduleButtonProps {
+  draftId: string;
+  isDisabled: boolean;
+  icon?: IconSource;
+}
+
+/** A footer button that opens the schedule sheet, and then the Planner on the chosen week. */
+export function ScheduleButton({ draftId, isDisabled, icon }: ScheduleButtonProps): ReactNode {
+  const navigation = useNavigation();
+  const slot = useRecord('slots', draftId);
+  const sheet = useSheet<ScheduleRequest>();
+
+  function openPlanner({ date }: SlotTime): void {
+    navigation.navigate('Tabs', { screen: 'Planner', params: { date } }, { pop: true });
+  }
+
+  return (
+    <>
+      <Button
+        label={slot ? 'Reschedule' : 'Schedule'}
+        icon={icon}
+        shouldGrow
+        disabled={isDisabled}
+        onPress={() => sheet.open({ draftId })}
+      />
+      <ScheduleSheet state={sheet} onScheduled={openPlanner} />
+    </>
+  );
+}

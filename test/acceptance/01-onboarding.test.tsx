@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, openTab, pressButton, pressControl, signInWithCode, waitForRows } from '../support/app/interactions.ts';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  pressControl,
+  signInWithCode,
+  waitForRows,
+} from '../support/app/interactions.ts';
 import { createPhone, startApp } from '../support/app/launchApp.tsx';
 import { server } from '../support/app/remoteServer.ts';
 import { buildTrend } from '../support/builders.ts';
@@ -21,7 +28,9 @@ async function completeOnboarding() {
 test('after onboarding, Trends shows only the chosen platforms', async () => {
   const platforms = ['tiktok', 'instagram', 'youtube', 'linkedin'];
   await server.insertTrends(
-    platforms.map((platform, index) => buildTrend({ platform, title: `On ${platform}`, momentum: 90 - index })),
+    platforms.map((platform, index) =>
+      buildTrend({ platform, title: `On ${platform}`, momentum: 90 - index }),
+    ),
   );
 
   await completeOnboarding();
@@ -41,7 +50,16 @@ test('after onboarding, the Planner bar reads 0/4', async () => {
 test('onboarding stores the profile', async () => {
   await completeOnboarding();
 
-  await waitForRows('select niche, platforms, weekly_target, timezone, reminders_on from profiles', [
-    { niche: 'home fitness', platforms: ['tiktok', 'instagram'], weeklyTarget: 4, timezone: 'Europe/Lisbon', remindersOn: false },
-  ]);
+  await waitForRows(
+    'select niche, platforms, weekly_target, timezone, reminders_on from profiles',
+    [
+      {
+        niche: 'home fitness',
+        platforms: ['tiktok', 'instagram'],
+        weeklyTarget: 4,
+        timezone: 'Europe/Lisbon',
+        remindersOn: false,
+      },
+    ],
+  );
 });

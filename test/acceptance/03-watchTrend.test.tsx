@@ -24,5 +24,7 @@ test('a trend watched from its detail screen is stored on the server', async () 
 
   await pressButton('Watch');
 
-  await waitForRows('select kind, trend_id from watch_items', [{ kind: 'trend', trendId: trend.id }]);
+  await waitForRows('select kind, trend_id from watch_items', [
+    { kind: 'trend', trendId: trend.id },
+  ]);
 });

@@ -3,7 +3,12 @@ import { test } from '../support/browser/screenshotFixtures.ts';
 import { buildTrend, buildWatchItem } from '../support/builders.ts';
 
 import { LIVED_IN_ACCOUNT } from './accounts/livedInAccount.ts';
-import { ARABIC_TEXT, EMOJI_TEXT, JAPANESE_TEXT, LONG_TEXT_ACCOUNT } from './accounts/longTextAccount.ts';
+import {
+  ARABIC_TEXT,
+  EMOJI_TEXT,
+  JAPANESE_TEXT,
+  LONG_TEXT_ACCOUNT,
+} from './accounts/longTextAccount.ts';
 
 const COLLECTED_VIDEO = buildTrend({
   source: 'youtube',
@@ -76,7 +81,11 @@ test('trend sources', async ({ app, captureState }) => {
       momentum: 40 - index,
     }),
   );
-  const bareTrend = buildTrend({ title: 'Day-in-my-life in 7 cuts', tags: ['routine', 'vlog'], momentum: 82 });
+  const bareTrend = buildTrend({
+    title: 'Day-in-my-life in 7 cuts',
+    tags: ['routine', 'vlog'],
+    momentum: 82,
+  });
   await app.launch({ ...LONG_TEXT_ACCOUNT, trends: [bareTrend, COLLECTED_VIDEO, ...longTrends] });
   await app.findText(bareTrend.title).waitFor();
   await captureState('trends-long-text');

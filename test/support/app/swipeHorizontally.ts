@@ -3,5 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 /** Drags the swipe gesture called `name` by `translationX` points and releases it. */
 export async function swipeHorizontally(name, translationX) {
-  await act(() => fireGestureHandler(getByGestureTestId(`swipe ${name}`), [{ translationX, velocityX: 0 }]));
+  await act(() =>
+    fireGestureHandler(getByGestureTestId(`swipe ${name}`), [{ translationX, velocityX: 0 }]),
+  );
 }

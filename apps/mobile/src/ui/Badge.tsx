@@ -1,3 +1,4 @@
+import { type Platform, PLATFORM_NAMES } from '@creator-planner/core/platforms';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,6 +26,10 @@ export function Badge({ label, tint = 'neutral', icon }: BadgeProps): ReactNode 
       </Text>
     </View>
   );
+}
+
+export function PlatformBadge({ platform }: { platform: Platform }): ReactNode {
+  return <Badge label={PLATFORM_NAMES[platform]} icon={platform} tint={platform} />;
 }
 
 /** Badges that keep their own width and wrap onto further lines. */

@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, use, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from './tokens.ts';
@@ -29,3 +30,12 @@ export function List<Item>(props: FlashListProps<Item>): ReactNode {
     />
   );
 }
+
+/** Holds the banner, search field and filters that stay above a `List`. */
+export function ListControls({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.controls}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: 2, paddingBottom: 6 },
+});

@@ -71,6 +71,7 @@ export const TINTS = {
   secondary: { foreground: 'text', background: 'surfaceMuted' },
   primary: { foreground: 'onPrimary', background: 'primary' },
   accent: { foreground: 'onAccent', background: 'accent' },
+  onEmphasis: { foreground: 'onEmphasis', background: 'onEmphasisMuted' },
   success: { foreground: 'success', background: 'successBackground' },
   warning: { foreground: 'warning', background: 'warningBackground' },
   danger: { foreground: 'danger', background: 'dangerBackground' },

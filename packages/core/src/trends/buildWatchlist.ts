@@ -19,10 +19,16 @@ export function buildWatchlist(items: readonly WatchItem[], trends: readonly Tre
   const keywords: Watchlist['keywords'] = [];
   const endedItemIds: string[] = [];
 
-  const sortedItems = [...items].sort((left, right) => compareStrings(right.createdAt, left.createdAt));
+  const sortedItems = [...items].sort((left, right) =>
+    compareStrings(right.createdAt, left.createdAt),
+  );
   for (const { id: itemId, keyword, trendId } of sortedItems) {
     if (keyword !== null) {
-      keywords.push({ itemId, keyword, matches: trends.filter((trend) => matchesKeyword(trend, keyword)) });
+      keywords.push({
+        itemId,
+        keyword,
+        matches: trends.filter((trend) => matchesKeyword(trend, keyword)),
+      });
       continue;
     }
 

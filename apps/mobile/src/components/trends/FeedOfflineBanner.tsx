@@ -10,5 +10,9 @@ export function FeedOfflineBanner(): ReactNode {
   const lastRequest = useLocalValue(LAST_FEED_REQUEST);
   const now = useNow();
 
-  return lastRequest && <OfflineBanner message={`Showing trends from ${formatAge(lastRequest.fetchedAt, now)}`} />;
+  return (
+    lastRequest && (
+      <OfflineBanner message={`Showing trends from ${formatAge(lastRequest.fetchedAt, now)}`} />
+    )
+  );
 }

@@ -66,7 +66,11 @@ export function TrendRow({ trend, isUnseen = false }: TrendRowProps): ReactNode 
 
       <View style={styles.trailingColumn}>
         {figure !== null && (
-          <Pressable aria-label={`${getFigureName(trend)} ${figure}`} onPress={openDetail} style={styles.figure}>
+          <Pressable
+            aria-label={`${getFigureName(trend)} ${figure}`}
+            onPress={openDetail}
+            style={styles.figure}
+          >
             {history && (
               <Sparkline
                 points={history.points}

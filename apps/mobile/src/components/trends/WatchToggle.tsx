@@ -20,7 +20,11 @@ export function WatchToggle({ trend, tint }: { trend: Trend; tint?: Tint }): Rea
       onPress={toggleWatch}
       style={styles.target}
     >
-      {isWatched ? <Badge label="Watching" icon={Check} tint="accent" /> : <Badge label="Watch" icon={Eye} tint={tint} />}
+      {isWatched ? (
+        <Badge label="Watching" icon={Check} tint="accent" />
+      ) : (
+        <Badge label="Watch" icon={Eye} tint={tint} />
+      )}
     </Touchable>
   );
 }

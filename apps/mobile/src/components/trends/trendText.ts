@@ -1,6 +1,10 @@
 import { type Trend, TREND_FORMAT_NAMES, type TrendSource } from '@creator-planner/core/api/trends';
 import { PLATFORM_NAMES } from '@creator-planner/core/platforms';
-import { formatChange, getTrendHistory, usesViewCount } from '@creator-planner/core/trends/evidence';
+import {
+  formatChange,
+  getTrendHistory,
+  usesViewCount,
+} from '@creator-planner/core/trends/evidence';
 
 export const SOURCE_NAMES: Record<TrendSource, string> = {
   curated: 'Curated',

@@ -1,5 +1,5 @@
-import { deleteWithUndo } from '../deleteWithUndo.ts';
 import type { Account } from '../account/openAccount.ts';
+import { deleteWithUndo } from '../deleteWithUndo.ts';
 
 // Ids derive from what is watched, so two devices cannot create two items for it.
 
@@ -13,12 +13,24 @@ export function getKeywordWatchId(keyword: string): string {
 
 export function watchTrend({ store, getTimestamp }: Account, trendId: string): void {
   const id = getTrendWatchId(trendId);
-  store.saveRecord('watch', { id, kind: 'trend', trendId, keyword: null, createdAt: getTimestamp() });
+  store.saveRecord('watch', {
+    id,
+    kind: 'trend',
+    trendId,
+    keyword: null,
+    createdAt: getTimestamp(),
+  });
 }
 
 export function watchKeyword({ store, getTimestamp }: Account, keyword: string): void {
   const id = getKeywordWatchId(keyword);
-  store.saveRecord('watch', { id, kind: 'keyword', trendId: null, keyword, createdAt: getTimestamp() });
+  store.saveRecord('watch', {
+    id,
+    kind: 'keyword',
+    trendId: null,
+    keyword,
+    createdAt: getTimestamp(),
+  });
 }
 
 export function removeWatchItems({ store }: Account, ids: string[]): void {

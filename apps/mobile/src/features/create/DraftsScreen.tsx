@@ -6,7 +6,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { DraftRow } from '../../components/drafts/DraftRow.tsx';
 import { OfflineBanner } from '../../components/OfflineBanner.tsx';
@@ -14,11 +13,10 @@ import { type DraftSummary, useDraftSummaries } from '../../data/drafts/useDraft
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { CardSegment, getSegmentPosition } from '../../ui/Card.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
-import { List } from '../../ui/List.tsx';
+import { List, ListControls } from '../../ui/List.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
-import { spacing } from '../../ui/tokens.ts';
 
 import { type DraftFilter, DraftFilterChips } from './DraftFilterChips.tsx';
 import { useStartBlankDraft } from './useStartBlankDraft.ts';
@@ -73,11 +71,11 @@ export function DraftsScreen({ navigation }: ScreenProps<'Drafts'>): ReactNode {
         subtitle={formatCount(summaries.length, 'draft')}
         action={{ icon: Plus, label: 'New blank draft', onPress: startBlankDraft }}
       />
-      <View style={styles.controls}>
+      <ListControls>
         <OfflineBanner />
         <SearchField label="Search drafts" value={query} onChangeText={setQuery} />
         <DraftFilterChips filter={filter} onChange={setFilter} />
-      </View>
+      </ListControls>
 
       <List
         data={results}
@@ -95,7 +93,3 @@ export function DraftsScreen({ navigation }: ScreenProps<'Drafts'>): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-});

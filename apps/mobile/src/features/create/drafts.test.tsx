@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, openTab, pressButton, pressControl } from '../../../../../test/support/app/interactions.ts';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  pressControl,
+} from '../../../../../test/support/app/interactions.ts';
 import { createPhone, launchApp } from '../../../../../test/support/app/launchApp.tsx';
 import { buildAudit, buildDraft, buildSlot } from '../../../../../test/support/builders.ts';
 

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pressButton, pressControl, signInWithCode } from '../../../../../test/support/app/interactions.ts';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+  signInWithCode,
+} from '../../../../../test/support/app/interactions.ts';
 import { createPhone, startApp } from '../../../../../test/support/app/launchApp.tsx';
 
 beforeEach(async () => {

@@ -26,7 +26,7 @@ const SUGGESTED_NICHES = [
   'skincare',
   'personal finance',
   'travel',
-  'parenting',
+  'small business',
   'productivity',
   'career',
 ];

@@ -3,7 +3,12 @@ import { capitalizeText } from '@creator-planner/core/text/capitalizeText';
 import { formatNumber } from '@creator-planner/core/text/numberText';
 import { addDays, getIsoDate } from '@creator-planner/core/time/calendar';
 import { formatDate } from '@creator-planner/core/time/dateText';
-import { formatChange, formatTrendFigure, getTrendHistory, usesViewCount } from '@creator-planner/core/trends/evidence';
+import {
+  formatChange,
+  formatTrendFigure,
+  getTrendHistory,
+  usesViewCount,
+} from '@creator-planner/core/trends/evidence';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -74,10 +79,16 @@ export function EvidenceCard({ trend }: { trend: Trend }): ReactNode {
               {figure}
             </Text>
           )}
-          <Caption text={figure === null ? 'YouTube didn’t report this video’s views' : getFigureName(trend)} />
+          <Caption
+            text={
+              figure === null ? 'YouTube didn’t report this video’s views' : getFigureName(trend)
+            }
+          />
         </View>
         {change && (
-          <Caption text={`${formatChange(change.amount)} since ${formatRecentDate(change.sinceDate, today)}`} />
+          <Caption
+            text={`${formatChange(change.amount)} since ${formatRecentDate(change.sinceDate, today)}`}
+          />
         )}
       </View>
 
@@ -110,7 +121,11 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  track: { marginBottom: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.onEmphasisMuted },
+  track: {
+    marginBottom: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.onEmphasisMuted,
+  },
   fill: { height: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.accent },
   figures: {
     flexDirection: 'row',

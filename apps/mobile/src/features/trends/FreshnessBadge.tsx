@@ -6,5 +6,7 @@ import { Badge } from '../../ui/Badge.tsx';
 
 export function FreshnessBadge({ observedAt }: { observedAt: string }): ReactNode {
   const freshness = getFreshness(observedAt, useNow());
-  return <Badge label={FRESHNESS_NAMES[freshness]} tint={freshness === 'new' ? 'accent' : 'neutral'} />;
+  return (
+    <Badge label={FRESHNESS_NAMES[freshness]} tint={freshness === 'new' ? 'accent' : 'neutral'} />
+  );
 }

@@ -23,8 +23,18 @@ export function HookPatternCard({ trend: { hookPattern, platform } }: { trend: T
 
   const actions = (
     <View style={styles.actions}>
-      <IconButton icon={Copy} label="Copy hook pattern" variant="plain" onPress={() => copyText(hookPattern)} />
-      <IconButton icon={Bookmark} label="Save to Library" variant="plain" onPress={saveHookPattern} />
+      <IconButton
+        icon={Copy}
+        label="Copy hook pattern"
+        variant="plain"
+        onPress={() => copyText(hookPattern)}
+      />
+      <IconButton
+        icon={Bookmark}
+        label="Save to Library"
+        variant="plain"
+        onPress={saveHookPattern}
+      />
     </View>
   );
 

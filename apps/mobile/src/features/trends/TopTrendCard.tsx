@@ -5,7 +5,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { appendChange, formatTrendType, getFigureName, SOURCE_NAMES } from '../../components/trends/trendText.ts';
+import {
+  appendChange,
+  formatTrendType,
+  getFigureName,
+  SOURCE_NAMES,
+} from '../../components/trends/trendText.ts';
 import { WatchToggle } from '../../components/trends/WatchToggle.tsx';
 import { useNow } from '../../data/useNow.ts';
 import { Card } from '../../ui/Card.tsx';
@@ -26,12 +31,17 @@ export function TopTrendCard({ trend }: { trend: Trend }): ReactNode {
       <View style={styles.header}>
         <Icon source={trend.platform} size={15} color="onEmphasisSecondary" />
         <Text variant="caption" color="onEmphasisSecondary" style={styles.growing}>
-          {[formatTrendType(trend), FRESHNESS_NAMES[freshness], SOURCE_NAMES[trend.source]].join(' · ')}
+          {[formatTrendType(trend), FRESHNESS_NAMES[freshness], SOURCE_NAMES[trend.source]].join(
+            ' · ',
+          )}
         </Text>
         <WatchToggle trend={trend} tint="onEmphasis" />
       </View>
 
-      <Touchable onPress={() => navigation.navigate('TrendDetail', { trendId: trend.id })} style={styles.body}>
+      <Touchable
+        onPress={() => navigation.navigate('TrendDetail', { trendId: trend.id })}
+        style={styles.body}
+      >
         <Text variant="heading" color="onEmphasis" numberOfLines={3} style={styles.title}>
           {trend.title}
         </Text>

@@ -1,4 +1,9 @@
-import { type Trend, TREND_FORMAT_NAMES, TREND_FORMATS, type TrendFormat } from '@creator-planner/core/api/trends';
+import {
+  type Trend,
+  TREND_FORMAT_NAMES,
+  TREND_FORMATS,
+  type TrendFormat,
+} from '@creator-planner/core/api/trends';
 import { type Platform, PLATFORM_NAMES } from '@creator-planner/core/platforms';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';

@@ -18,10 +18,18 @@ interface TrendListItem extends SegmentPosition {
 }
 
 function buildSection(sectionTitle: string, trends: Trend[]): TrendListItem[] {
-  return trends.map((trend, index) => ({ trend, sectionTitle, ...getSegmentPosition(index, trends.length) }));
+  return trends.map((trend, index) => ({
+    trend,
+    sectionTitle,
+    ...getSegmentPosition(index, trends.length),
+  }));
 }
 
-function renderItem({ item: { trend, sectionTitle, ...position } }: { item: TrendListItem }): ReactElement {
+function renderItem({
+  item: { trend, sectionTitle, ...position },
+}: {
+  item: TrendListItem;
+}): ReactElement {
   return (
     <View style={position.isFirst && styles.sectionStart}>
       {position.isFirst && <SectionHeader title={sectionTitle} />}
@@ -38,7 +46,10 @@ interface TrendListProps {
   emptyState: ReactElement;
 }
 
-export function TrendList({ trends: [topTrend, ...trends], emptyState }: TrendListProps): ReactNode {
+export function TrendList({
+  trends: [topTrend, ...trends],
+  emptyState,
+}: TrendListProps): ReactNode {
   const refreshProps = useFeedRefresh();
 
   const otherTrends = trends.filter((trend) => !matchesNiche(trend));

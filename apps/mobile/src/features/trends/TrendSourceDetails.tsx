@@ -30,7 +30,11 @@ const YOUTUBE_TERMS_LINK: SourceLink = {
 function listSourceLinks({ exampleUrl, platform, source }: Trend): SourceLink[] {
   const links: SourceLink[] = [];
   if (exampleUrl?.startsWith('https://')) {
-    links.push({ icon: platform, label: `See an example on ${PLATFORM_NAMES[platform]}`, url: exampleUrl });
+    links.push({
+      icon: platform,
+      label: `See an example on ${PLATFORM_NAMES[platform]}`,
+      url: exampleUrl,
+    });
   }
   if (source === 'youtube') links.push(YOUTUBE_TERMS_LINK);
   return links;

@@ -1,6 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl, waitForRows } from '../../../../../test/support/app/interactions.ts';
+import {
+  pressButton,
+  pressControl,
+  waitForRows,
+} from '../../../../../test/support/app/interactions.ts';
 import { launchApp, setAppState, startApp } from '../../../../../test/support/app/launchApp.tsx';
 import { server } from '../../../../../test/support/app/remoteServer.ts';
 import { buildTrend } from '../../../../../test/support/builders.ts';
@@ -8,7 +12,13 @@ import { buildTrend } from '../../../../../test/support/builders.ts';
 const trends = [
   buildTrend({ title: 'Trend A', momentum: 99 }),
   buildTrend({ title: 'Trend B', momentum: 20, tags: ['Fitness'] }),
-  buildTrend({ title: 'Trend C', momentum: 40, tags: ['#homefitness'], platform: 'instagram', format: 'reel' }),
+  buildTrend({
+    title: 'Trend C',
+    momentum: 40,
+    tags: ['#homefitness'],
+    platform: 'instagram',
+    format: 'reel',
+  }),
 ];
 
 async function findTitles() {
@@ -129,6 +139,8 @@ describe('the detail screen', () => {
 
     await pressButton('Save to Library');
 
-    await waitForRows('select kind, text from library_items', [{ kind: 'hook', text: 'Stop [habit]' }]);
+    await waitForRows('select kind, text from library_items', [
+      { kind: 'hook', text: 'Stop [habit]' },
+    ]);
   });
 });

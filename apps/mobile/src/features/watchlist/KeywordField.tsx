@@ -45,8 +45,16 @@ export function KeywordField(): ReactNode {
       placeholder="Watch a format or hook phrase"
       icon={Plus}
       value={text}
-      error={excessLength > 0 ? `That’s ${formatCount(excessLength, 'character')} too long.` : submitError}
-      accessory={keyword !== '' && <Button label="Add" size="small" disabled={excessLength > 0} onPress={addKeyword} />}
+      error={
+        excessLength > 0
+          ? `That’s ${formatCount(excessLength, 'character')} too long.`
+          : submitError
+      }
+      accessory={
+        keyword !== '' && (
+          <Button label="Add" size="small" disabled={excessLength > 0} onPress={addKeyword} />
+        )
+      }
       onChangeText={changeText}
       onSubmitEditing={addKeyword}
       autoCapitalize="none"

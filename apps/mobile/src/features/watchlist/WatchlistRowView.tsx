@@ -38,7 +38,12 @@ function RowContent({ row }: { row: WatchlistRow }): ReactNode {
               {`“${row.keyword}”`}
             </Text>
             {row.unseenCount > 0 && <Badge label={`${row.unseenCount} new`} tint="accent" />}
-            <IconButton icon={X} label={`Stop watching ${row.keyword}`} variant="plain" onPress={removeItem} />
+            <IconButton
+              icon={X}
+              label={`Stop watching ${row.keyword}`}
+              variant="plain"
+              onPress={removeItem}
+            />
           </View>
         </SwipeToRemove>
       );
@@ -66,7 +71,12 @@ export function WatchlistRowView({ row }: { row: WatchlistRow }): ReactNode {
 
 const styles = StyleSheet.create({
   lastRow: { paddingBottom: spacing.md },
-  keyword: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs, paddingLeft: spacing.md },
+  keyword: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.xs,
+    paddingLeft: spacing.md,
+  },
   keywordText: { flex: 1 },
   noMatch: { paddingHorizontal: spacing.md, paddingVertical: spacing.lg },
 });

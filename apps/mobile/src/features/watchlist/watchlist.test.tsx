@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pressButton, waitForRows } from '../../../../../test/support/app/interactions.ts';
+import {
+  enterText,
+  pressButton,
+  waitForRows,
+} from '../../../../../test/support/app/interactions.ts';
 import { launchApp, setAppState, startApp } from '../../../../../test/support/app/launchApp.tsx';
 import { swipeHorizontally } from '../../../../../test/support/app/swipeHorizontally.ts';
 import { buildTrend, buildWatchItem } from '../../../../../test/support/builders.ts';

@@ -16,21 +16,24 @@ export function buildWatchlistRows(
   { watchedTrends, keywords }: Watchlist,
   seenIds: ReadonlySet<string>,
 ): WatchlistRow[] {
-  const trendRows = watchedTrends.map(
-    (entry, index): WatchlistRow => ({
-      type: 'watchedTrend',
-      ...entry,
-      ...getSegmentPosition(index, watchedTrends.length),
-    }),
-  );
+  const trendRows = watchedTrends.map((entry, index): WatchlistRow => ({
+    type: 'watchedTrend',
+    ...entry,
+    ...getSegmentPosition(index, watchedTrends.length),
+  }));
 
   const keywordRows = keywords.flatMap(({ itemId, keyword, matches }) => {
     const unseenCount = matches.filter(({ id }) => !seenIds.has(id)).length;
     const rows: RowContent[] = [{ type: 'keyword', keyword, unseenCount }];
-    for (const trend of matches) rows.push({ type: 'match', trend, isUnseen: !seenIds.has(trend.id) });
+    for (const trend of matches)
+      rows.push({ type: 'match', trend, isUnseen: !seenIds.has(trend.id) });
     if (matches.length === 0) rows.push({ type: 'noMatch' });
 
-    return rows.map((row, index) => ({ ...row, itemId, ...getSegmentPosition(index, rows.length) }));
+    return rows.map((row, index) => ({
+      ...row,
+      itemId,
+      ...getSegmentPosition(index, rows.length),
+    }));
   });
 
   return [...trendRows, ...keywordRows];

@@ -13,7 +13,9 @@ export function groupIdeasByStage(
   draftIds: ReadonlySet<string>,
 ): Record<IdeaStage, Idea[]> {
   const groups: Record<IdeaStage, Idea[]> = { raw: [], structured: [], ready: [] };
-  const sortedIdeas = [...ideas].sort((left, right) => compareStrings(right.updatedAt, left.updatedAt));
+  const sortedIdeas = [...ideas].sort((left, right) =>
+    compareStrings(right.updatedAt, left.updatedAt),
+  );
   for (const idea of sortedIdeas) groups[getDisplayedStage(idea, draftIds)].push(idea);
   return groups;
 }

@@ -13,7 +13,10 @@ const OUTPUT_TYPES_BY_PLATFORM: Record<Platform, OutputType[]> = {
   linkedin: ['hook', 'caption'],
 };
 
-export function buildIdeaInputs({ rawText, title, angle, outline }: Idea, platform: Platform): BuildInputs {
+export function buildIdeaInputs(
+  { rawText, title, angle, outline }: Idea,
+  platform: Platform,
+): BuildInputs {
   return {
     topic: deriveTopic([title ?? '', rawText, angle ?? '', ...outline]),
     outputTypes: OUTPUT_TYPES_BY_PLATFORM[platform],

@@ -7,7 +7,10 @@ import type { ReactNode } from 'react';
 
 import type { GenerationFailure } from '../../data/generation/runGeneration.ts';
 import type { GenerationStatus } from '../../data/generation/useGeneration.ts';
-import type { GenerationBlocker } from '../../data/generation/useGenerationBlocker.ts';
+import {
+  type GenerationBlocker,
+  useGenerationBlocker,
+} from '../../data/generation/useGenerationBlocker.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import type { Tint } from '../../ui/colors.ts';
 import type { IconSource } from '../../ui/Icon.tsx';
@@ -26,9 +29,9 @@ const BLOCKER_NOTICES: Record<GenerationBlocker, Notice> = {
   limit_reached: { icon: Moon, message: 'Daily generation limit reached — resets at midnight.' },
 };
 
-const FAILURE_NOTICES: Record<GenerationFailure, Notice | null> = {
-  // The blocker shows this for as long as it holds.
-  limit_reached: null,
+const FAILURE_NOTICES: Record<GenerationFailure, Notice> = {
+  // Displayed only after the blocker has ended.
+  limit_reached: { icon: Moon, tint: 'neutral', message: 'Your daily generations are back.' },
   stopped: { icon: CircleStop, tint: 'neutral', message: 'You stopped this one.' },
   offline: { icon: WifiOff, message: 'The connection dropped.' },
   busy: { icon: Hourglass, message: 'The AI is busy right now.' },
@@ -57,4 +60,10 @@ export function GenerationNotice({ generation, onRetry }: GenerationNoticeProps)
 
   const action = generation.blocker ? undefined : { label: 'Retry', onPress: onRetry };
   return notice && <Banner {...notice} action={action} />;
+}
+
+/** Says once, for a screen with several generations, why none can start. */
+export function GenerationBlockerNotice(): ReactNode {
+  const blocker = useGenerationBlocker();
+  return blocker && <Banner {...BLOCKER_NOTICES[blocker]} />;
 }

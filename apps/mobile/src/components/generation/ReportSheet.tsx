@@ -21,7 +21,11 @@ export interface ReportedOutput {
   output: object;
 }
 
-export function ReportSheet({ state, task, output }: ReportedOutput & { state: SheetState }): ReactNode {
+export function ReportSheet({
+  state,
+  task,
+  output,
+}: ReportedOutput & { state: SheetState }): ReactNode {
   const { api } = useAccount();
 
   async function sendReport(reason: ReportReason): Promise<void> {

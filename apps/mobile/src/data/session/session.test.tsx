@@ -1,6 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { enterText, openTab, pressButton, signInWithCode, waitForRows } from '../../../../../test/support/app/interactions.ts';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  signInWithCode,
+  waitForRows,
+} from '../../../../../test/support/app/interactions.ts';
 import { launchApp, startApp } from '../../../../../test/support/app/launchApp.tsx';
 import { server } from '../../../../../test/support/app/remoteServer.ts';
 import { buildDraft } from '../../../../../test/support/builders.ts';
@@ -44,7 +50,9 @@ test("another account does not see an expired account's cache", async () => {
 });
 
 test('the cache of an account that was deleted elsewhere is erased at the next sign-in', async () => {
-  const { phone, email, userId } = await loseSessionWithPendingWrite(() => server.queryDatabase('delete from users'));
+  const { phone, email, userId } = await loseSessionWithPendingWrite(() =>
+    server.queryDatabase('delete from users'),
+  );
 
   await signInWithCode(email);
 

@@ -8,7 +8,10 @@ import { type ReactNode, useState } from 'react';
 
 import { GenerationBlockerNotice } from '../../components/generation/GenerationNotice.tsx';
 import { PlatformChecklist } from '../../components/profile/PlatformChecklist.tsx';
-import { useGenerationBlocker, useRemainingGenerationCount } from '../../data/generation/useGenerationBlocker.ts';
+import {
+  useGenerationBlocker,
+  useRemainingGenerationCount,
+} from '../../data/generation/useGenerationBlocker.ts';
 import { useProfile } from '../../data/useProfile.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
@@ -26,11 +29,19 @@ function getFormError(source: Draft, platformCount: number, remainingCount: numb
   return `You have ${formatCount(remainingCount, 'generation')} left today. Each platform uses one.`;
 }
 
-export function AdaptationForm({ source, adaptations }: { source: Draft; adaptations: Adaptation[] }): ReactNode {
+export function AdaptationForm({
+  source,
+  adaptations,
+}: {
+  source: Draft;
+  adaptations: Adaptation[];
+}): ReactNode {
   const profile = useProfile();
   const blocker = useGenerationBlocker();
   const remainingCount = useRemainingGenerationCount();
-  const [platforms, setPlatforms] = useState(profile.platforms.filter((platform) => platform !== source.platform));
+  const [platforms, setPlatforms] = useState(
+    profile.platforms.filter((platform) => platform !== source.platform),
+  );
 
   const formError = getFormError(source, platforms.length, remainingCount);
 

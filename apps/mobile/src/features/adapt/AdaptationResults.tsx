@@ -26,10 +26,18 @@ export function AdaptationResults({ sourceId, adaptations }: AdaptationResultsPr
   useAnnouncement(results.length === adaptations.length ? 'Your new drafts are ready' : null);
 
   const footer = isRunning ? (
-    <Button label="Stop" variant="secondary" onPress={() => adaptations.forEach(({ generation }) => generation.stop())} />
+    <Button
+      label="Stop"
+      variant="secondary"
+      onPress={() => adaptations.forEach(({ generation }) => generation.stop())}
+    />
   ) : (
     <ButtonRow>
-      <Button label="Adapt again" variant="secondary" onPress={() => adaptations.forEach(({ reset }) => reset())} />
+      <Button
+        label="Adapt again"
+        variant="secondary"
+        onPress={() => adaptations.forEach(({ reset }) => reset())}
+      />
       <Button
         label="Open Planner"
         shouldGrow

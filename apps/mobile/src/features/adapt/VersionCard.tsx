@@ -26,7 +26,12 @@ interface VersionCardProps {
 }
 
 /** One platform's version of the post. */
-export function VersionCard({ draftId, isOriginal = false, onEdit, onSchedule }: VersionCardProps): ReactNode {
+export function VersionCard({
+  draftId,
+  isOriginal = false,
+  onEdit,
+  onSchedule,
+}: VersionCardProps): ReactNode {
   const draft = useRecord('drafts', draftId);
   const slot = useRecord('slots', draftId);
   const { formatSlotTime } = useTimeFormat();
@@ -48,10 +53,19 @@ export function VersionCard({ draftId, isOriginal = false, onEdit, onSchedule }:
       </Text>
 
       <ButtonRow>
-        <Button label="Edit" aria-label={`Edit ${draftName}`} icon={Pencil} size="small" variant="secondary" onPress={onEdit} />
+        <Button
+          label="Edit"
+          aria-label={`Edit ${draftName}`}
+          icon={Pencil}
+          size="small"
+          variant="secondary"
+          onPress={onEdit}
+        />
         <Button
           label={slot ? formatSlotTime(slot) : 'Schedule'}
-          aria-label={slot ? `${draftName}, scheduled ${formatSlotTime(slot)}` : `Schedule ${draftName}`}
+          aria-label={
+            slot ? `${draftName}, scheduled ${formatSlotTime(slot)}` : `Schedule ${draftName}`
+          }
           icon={slot ? CalendarCheck : CalendarDays}
           size="small"
           variant={slot ? 'accent' : 'secondary'}

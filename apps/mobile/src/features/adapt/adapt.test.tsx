@@ -1,6 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { openTab, pressButton, pressControl, waitForRows } from '../../../../../test/support/app/interactions.ts';
+import {
+  openTab,
+  pressButton,
+  pressControl,
+  waitForRows,
+} from '../../../../../test/support/app/interactions.ts';
 import { launchApp } from '../../../../../test/support/app/launchApp.tsx';
 import { server } from '../../../../../test/support/app/remoteServer.ts';
 import { buildDraft } from '../../../../../test/support/builders.ts';
@@ -17,7 +22,10 @@ async function openAdaptScreen() {
 }
 
 function waitForDraftPlatforms(platforms) {
-  return waitForRows('select platform from drafts order by platform', platforms.map((platform) => ({ platform })));
+  return waitForRows(
+    'select platform from drafts order by platform',
+    platforms.map((platform) => ({ platform })),
+  );
 }
 
 test('each picked platform gets a new draft', async () => {

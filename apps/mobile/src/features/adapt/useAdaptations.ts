@@ -1,5 +1,5 @@
-import { buildAdaptationInputs } from '@creator-planner/core/generation/buildAdaptationInputs';
 import type { BuildOutput } from '@creator-planner/core/generation/build';
+import { buildAdaptationInputs } from '@creator-planner/core/generation/buildAdaptationInputs';
 import { convertBuildOutput } from '@creator-planner/core/generation/convertBuildOutput';
 import type { Platform } from '@creator-planner/core/platforms';
 import type { Draft } from '@creator-planner/core/records/draft';
@@ -30,7 +30,11 @@ function useAdaptation(source: Draft, platform: Platform): Adaptation {
   const key = `adaptation/${source.id}/${platform}`;
   const generation = useGeneration<'build'>(key);
 
-  const resultValue: LocalValue<AdaptationResult | null> = { key, defaultValue: null, isTransient: true };
+  const resultValue: LocalValue<AdaptationResult | null> = {
+    key,
+    defaultValue: null,
+    isTransient: true,
+  };
   const result = useLocalValue(resultValue);
   const adaptedDraft = useRecord('drafts', result?.draftId);
 
@@ -50,7 +54,13 @@ function useAdaptation(source: Draft, platform: Platform): Adaptation {
     account.localStore.setValue(resultValue, null);
   }
 
-  return { platform, generation, result: adaptedDraft ? result : null, start: startAdaptation, reset: resetAdaptation };
+  return {
+    platform,
+    generation,
+    result: adaptedDraft ? result : null,
+    start: startAdaptation,
+    reset: resetAdaptation,
+  };
 }
 
 /** One adaptation for each platform other than the source's. They run independently. */

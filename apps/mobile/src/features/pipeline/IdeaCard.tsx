@@ -41,7 +41,13 @@ export function IdeaCard({ idea, onOpenMenu, children }: IdeaCardProps): ReactNo
           {isSample && idea.stage !== 'raw' && <Badge label="Sample" tint="warning" />}
           {idea.isConflictCopy && <Badge label="Conflict copy" tint="warning" />}
         </BadgeRow>
-        <IconButton icon={Ellipsis} label="Idea options" variant="plain" color="text" onPress={onOpenMenu} />
+        <IconButton
+          icon={Ellipsis}
+          label="Idea options"
+          variant="plain"
+          color="text"
+          onPress={onOpenMenu}
+        />
       </View>
       {children}
     </Card>

@@ -23,19 +23,28 @@ export function IdeaMenu({ state, idea }: { state: SheetState; idea: Idea }): Re
       <MenuSheet
         state={state}
         items={[
-          { label: 'Edit idea', icon: Pencil, onSelect: () => navigation.navigate('IdeaEditor', { ideaId: id }) },
+          {
+            label: 'Edit idea',
+            icon: Pencil,
+            onSelect: () => navigation.navigate('IdeaEditor', { ideaId: id }),
+          },
           idea.isConflictCopy && {
             label: 'Keep this copy',
             description: 'Two devices changed this idea, so we saved both versions.',
             icon: Check,
             onSelect: () => store.updateRecord('ideas', id, { isConflictCopy: false }),
           },
-          idea.stage !== 'raw' && { label: 'Report this outline', icon: Flag, onSelect: reportSheet.open },
+          idea.stage !== 'raw' && {
+            label: 'Report this outline',
+            icon: Flag,
+            onSelect: reportSheet.open,
+          },
           {
             label: 'Delete idea',
             icon: Trash2,
             isDestructive: true,
-            onSelect: () => deleteWithUndo(store, { collection: 'ideas', ids: [id], message: 'Idea deleted' }),
+            onSelect: () =>
+              deleteWithUndo(store, { collection: 'ideas', ids: [id], message: 'Idea deleted' }),
           },
         ]}
       />

@@ -41,7 +41,9 @@ export function NewIdeaField({ onAdded }: { onAdded: () => void }): ReactNode {
 
   return (
     <>
-      {rawText.length >= MIN_COUNTED_LENGTH && <LengthCounter length={rawText.length} maxLength={IDEA_LENGTH.max} />}
+      {rawText.length >= MIN_COUNTED_LENGTH && (
+        <LengthCounter length={rawText.length} maxLength={IDEA_LENGTH.max} />
+      )}
       <View style={styles.row}>
         <TextInput
           label="New idea"
@@ -53,7 +55,13 @@ export function NewIdeaField({ onAdded }: { onAdded: () => void }): ReactNode {
           autoCapitalize="sentences"
           style={styles.input}
         />
-        <IconButton icon={Plus} label="Add idea" variant="accent" disabled={!hasValidLength(text, IDEA_LENGTH)} onPress={addIdea} />
+        <IconButton
+          icon={Plus}
+          label="Add idea"
+          variant="accent"
+          disabled={!hasValidLength(text, IDEA_LENGTH)}
+          onPress={addIdea}
+        />
       </View>
     </>
   );

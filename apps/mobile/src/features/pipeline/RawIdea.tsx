@@ -19,7 +19,13 @@ function getLengthError({ rawText }: Idea): string | null {
   return `Cut ${formatCount(length - IDEA_LENGTH.max, 'character')} to structure it.`;
 }
 
-export function RawIdea({ idea, onStructured }: { idea: Idea; onStructured: () => void }): ReactNode {
+export function RawIdea({
+  idea,
+  onStructured,
+}: {
+  idea: Idea;
+  onStructured: () => void;
+}): ReactNode {
   const { generation, structureIdea } = useStructureAction(idea, onStructured);
   const lengthError = getLengthError(idea);
 

@@ -18,7 +18,10 @@ export function ReadyIdea({ idea, summary }: { idea: Idea; summary: DraftSummary
       <IdeaStructure title={idea.title} angle={idea.angle} />
       <View style={styles.draft}>
         <Divider isInset />
-        <DraftRow summary={summary} onPress={() => navigation.navigate('DraftEditor', { draftId: summary.draft.id })} />
+        <DraftRow
+          summary={summary}
+          onPress={() => navigation.navigate('DraftEditor', { draftId: summary.draft.id })}
+        />
       </View>
     </>
   );

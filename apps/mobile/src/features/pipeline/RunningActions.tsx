@@ -4,7 +4,13 @@ import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { Skeleton } from '../../ui/Skeleton.tsx';
 
 /** The end of a card while its generation runs. */
-export function RunningActions({ label, onStop }: { label: string; onStop: () => void }): ReactNode {
+export function RunningActions({
+  label,
+  onStop,
+}: {
+  label: string;
+  onStop: () => void;
+}): ReactNode {
   return (
     <>
       <Skeleton width="60%" />

@@ -2,7 +2,12 @@ import { IDEA_STAGES, type IdeaStage } from '@creator-planner/core/records/idea'
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { durations, spacing } from '../../ui/tokens.ts';
@@ -50,11 +55,16 @@ export function StagePager({ stage, onChange, renderPage }: StagePagerProps): Re
     },
   });
 
-  const pagesStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -position.get() * pageWidth }] }));
+  const pagesStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: -position.get() * pageWidth }],
+  }));
 
   return (
     <GestureDetector gesture={gesture}>
-      <View onLayout={(event) => setPageWidth(event.nativeEvent.layout.width)} style={styles.viewport}>
+      <View
+        onLayout={(event) => setPageWidth(event.nativeEvent.layout.width)}
+        style={styles.viewport}
+      >
         <Animated.View style={[styles.pages, pagesStyle]}>
           {IDEA_STAGES.map((pageStage) => (
             <View key={pageStage} aria-hidden={pageStage !== stage} style={styles.page}>

@@ -16,7 +16,10 @@ interface StructuredIdeaProps {
 }
 
 export function StructuredIdea({ idea, onDraftCreated }: StructuredIdeaProps): ReactNode {
-  const { generation, generateDraft, createDraftFromOutline } = useDraftActions(idea, onDraftCreated);
+  const { generation, generateDraft, createDraftFromOutline } = useDraftActions(
+    idea,
+    onDraftCreated,
+  );
   const { isRunning, blocker, failure } = generation;
 
   if (isRunning) {
@@ -34,7 +37,12 @@ export function StructuredIdea({ idea, onDraftCreated }: StructuredIdeaProps): R
       <IdeaStructure {...idea} />
       {!blocker && <GenerationNotice generation={generation} onRetry={generateDraft} />}
       {blocker || failure ? (
-        <Button label="Draft from the outline" variant="secondary" trailingIcon={ArrowRight} onPress={createDraftFromOutline} />
+        <Button
+          label="Draft from the outline"
+          variant="secondary"
+          trailingIcon={ArrowRight}
+          onPress={createDraftFromOutline}
+        />
       ) : (
         <Button label="Make draft" trailingIcon={ArrowRight} onPress={generateDraft} />
       )}

@@ -1,13 +1,26 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { enterText, openTab, pressButton, waitForRows } from '../../../../../test/support/app/interactions.ts';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  waitForRows,
+} from '../../../../../test/support/app/interactions.ts';
 import { launchApp, setAppState, startApp } from '../../../../../test/support/app/launchApp.tsx';
 import { server } from '../../../../../test/support/app/remoteServer.ts';
 import { swipeHorizontally } from '../../../../../test/support/app/swipeHorizontally.ts';
 import { buildDraft, buildIdea } from '../../../../../test/support/builders.ts';
 
-const structure = { title: 'Hallway workout', angle: 'Small is enough.', outline: ['Measure', 'Move'] };
-const structuredIdea = buildIdea({ ...structure, stage: 'structured', suggestedPlatform: 'tiktok' });
+const structure = {
+  title: 'Hallway workout',
+  angle: 'Small is enough.',
+  outline: ['Measure', 'Move'],
+};
+const structuredIdea = buildIdea({
+  ...structure,
+  stage: 'structured',
+  suggestedPlatform: 'tiktok',
+});
 
 async function navigateToPipeline() {
   await openTab('Create');
@@ -34,7 +47,9 @@ test('an added idea is stored as Raw', async () => {
   await enterText('New idea', 'Kettle workout');
   await pressButton('Add idea');
 
-  await waitForRows('select raw_text, stage from ideas', [{ rawText: 'Kettle workout', stage: 'raw' }]);
+  await waitForRows('select raw_text, stage from ideas', [
+    { rawText: 'Kettle workout', stage: 'raw' },
+  ]);
 });
 
 test('an idea over 2,000 characters cannot be added', async () => {
@@ -60,7 +75,9 @@ test('a swipe moves to the next stage', async () => {
 
   await swipeHorizontally('stages', -150);
 
-  expect(await screen.findByRole('tab', { name: 'Structured 0', selected: true })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('tab', { name: 'Structured 0', selected: true }),
+  ).toBeOnTheScreen();
 });
 
 test('editing the note of a Structured idea returns it to Raw, also offline', async () => {
@@ -103,7 +120,9 @@ test('offline, a draft is made from the outline', async () => {
 
   await pressButton('Draft from the outline');
 
-  expect(await screen.findByLabelText('Caption')).toHaveDisplayValue('Small is enough.\n\nMeasure\n\nMove');
+  expect(await screen.findByLabelText('Caption')).toHaveDisplayValue(
+    'Small is enough.\n\nMeasure\n\nMove',
+  );
 });
 
 test('offline, Structure is disabled with its reason', async () => {

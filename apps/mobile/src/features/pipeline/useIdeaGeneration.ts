@@ -20,7 +20,10 @@ export function useStructureAction(
   const generation = useGeneration<'structure'>(`structure/${id}`);
 
   async function structureIdea(): Promise<void> {
-    const result = await generation.start({ task: 'structure', inputs: { rawText: rawText.trim() } });
+    const result = await generation.start({
+      task: 'structure',
+      inputs: { rawText: rawText.trim() },
+    });
 
     // The result is outdated if the idea was edited, moved or deleted during the request.
     const currentIdea = store.getRecord('ideas', id);
@@ -42,7 +45,10 @@ interface DraftActions {
   createDraftFromOutline: () => void;
 }
 
-export function useDraftActions(idea: Idea, onDraftCreated: (draftId: string) => void): DraftActions {
+export function useDraftActions(
+  idea: Idea,
+  onDraftCreated: (draftId: string) => void,
+): DraftActions {
   const account = useAccount();
   const generation = useGeneration<'build'>(`ideaDraft/${idea.id}`);
   const defaultPlatform = useDefaultPlatform();

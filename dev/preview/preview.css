@@ -8,7 +8,7 @@ html {
 #root {
   max-width: 440px;
   margin: 0 auto;
-  overflow: hidden;
+  overflow: clip;
 }
 
 * {
@@ -25,7 +25,7 @@ textarea {
 }
 
 /* The native stack's header insets its items. */
-div:has(> [style*='max-width'] > [style*='max-width'] > [role='heading']) {
+div:has(> div > [style*='max-width'] > [role='heading']) {
   padding-inline: 16px;
 }
 

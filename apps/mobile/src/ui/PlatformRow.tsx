@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconTile } from './IconTile.tsx';
 import { Text } from './Text.tsx';
 import { spacing } from './tokens.ts';
+import { useIsCompactLayout } from './useIsCompactLayout.ts';
 
 interface PlatformRowProps {
   platform: Platform;
@@ -24,9 +25,11 @@ export function PlatformRow({
   details,
   children,
 }: PlatformRowProps): ReactNode {
+  const isCompact = useIsCompactLayout();
+
   return (
     <View style={styles.row}>
-      <IconTile icon={platform} tint={platform} />
+      <IconTile icon={platform} tint={platform} size={isCompact ? 32 : 44} />
       <View style={styles.texts}>
         <Text variant="rowTitle" numberOfLines={2}>
           {title}

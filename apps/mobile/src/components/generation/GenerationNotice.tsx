@@ -39,6 +39,7 @@ const FAILURE_NOTICES: Record<GenerationFailure, Notice> = {
   unparseable: { ...ERROR_STYLE, message: "Couldn't generate, try again." },
   refused: { ...ERROR_STYLE, message: 'The AI declined this one. Try different wording.' },
   unavailable: { ...ERROR_STYLE, message: 'The AI isn’t available right now.' },
+  too_large: { ...ERROR_STYLE, message: 'That’s too much text for the AI. Shorten it first.' },
   unsynced: { ...ERROR_STYLE, message: 'This draft couldn’t sync. See Sync in your Profile.' },
 };
 

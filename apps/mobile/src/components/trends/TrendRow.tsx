@@ -1,5 +1,9 @@
 import type { Trend } from '@creator-planner/core/api/trends';
-import { formatTrendFigure, getTrendHistory } from '@creator-planner/core/trends/evidence';
+import {
+  formatTrendFigure,
+  getTrendHistory,
+  usesViewCount,
+} from '@creator-planner/core/trends/evidence';
 import { FRESHNESS_NAMES, getFreshness } from '@creator-planner/core/trends/freshness';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -25,14 +29,14 @@ interface TrendRowProps {
 }
 
 function getSourceText(trend: Trend): string {
-  const hasViewCount = trend.source === 'youtube' && trend.metrics.viewCount !== undefined;
+  const hasViewCount = usesViewCount(trend) && trend.metrics.viewCount !== undefined;
   return hasViewCount ? 'Views on YouTube' : appendChange(SOURCE_NAMES[trend.source], trend);
 }
 
 export function TrendRow({ trend, isUnseen = false }: TrendRowProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
-  const isCompact = useIsCompactLayout();
+  const isNarrow = useIsCompactLayout() || usesViewCount(trend);
   const freshness = getFreshness(trend.observedAt, useNow());
 
   const figure = formatTrendFigure(trend);
@@ -75,11 +79,11 @@ export function TrendRow({ trend, isUnseen = false }: TrendRowProps): ReactNode 
               <Sparkline
                 points={history.points}
                 color={isFalling ? 'textSecondary' : 'success'}
-                width={isCompact ? 32 : 46}
+                width={isNarrow ? 28 : 46}
                 height={26}
               />
             )}
-            <Text variant="heading">{figure}</Text>
+            <Text variant={isNarrow ? 'subheading' : 'heading'}>{figure}</Text>
           </Pressable>
         )}
         <WatchToggle trend={trend} />

@@ -1,4 +1,4 @@
-import { ApiError } from '@creator-planner/core/api/errors';
+import { ApiError, hasErrorCode } from '@creator-planner/core/api/errors';
 import type {
   GenerationErrorCode,
   GenerationRequest,
@@ -14,7 +14,8 @@ import { USAGE } from '../account/localValues.ts';
 import type { Account } from '../account/openAccount.ts';
 
 /** `unsynced`: the server refused the draft's last edit, so an audit would read older text. */
-export type GenerationFailure = GenerationErrorCode | 'offline' | 'unsynced' | 'stopped';
+export type GenerationFailure =
+  GenerationErrorCode | 'offline' | 'unsynced' | 'too_large' | 'stopped';
 
 export interface GenerationResult<Output> {
   output: Output;
@@ -52,6 +53,7 @@ export async function runGeneration<Task extends GenerationTask>(
     return { output: event.output, isSample: event.isSample };
   } catch (error) {
     if (options.signal.aborted) return { failure: 'stopped' };
+    if (hasErrorCode(error, 'too_large')) return { failure: 'too_large' };
     return { failure: error instanceof ApiError ? 'unavailable' : 'offline' };
   }
 }

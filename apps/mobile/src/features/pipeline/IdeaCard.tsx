@@ -55,7 +55,7 @@ export function IdeaCard({ idea, onOpenMenu, children }: IdeaCardProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: spacing.md, paddingTop: spacing.xs },
+  card: { gap: 10, marginBottom: spacing.md, paddingTop: spacing.xs },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

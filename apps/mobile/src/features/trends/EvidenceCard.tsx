@@ -18,7 +18,9 @@ import { Card } from '../../ui/Card.tsx';
 import { Sparkline } from '../../ui/Sparkline.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { createStyles } from '../../ui/theme.ts';
-import { radii, spacing } from '../../ui/tokens.ts';
+import { spacing } from '../../ui/tokens.ts';
+
+import { MomentumBar } from './MomentumBar.tsx';
 
 const METRIC_LABELS: [keyof TrendMetrics, string][] = [
   ['viewCount', 'Views'],
@@ -101,11 +103,7 @@ export function EvidenceCard({ trend }: { trend: Trend }): ReactNode {
           </View>
         </>
       )}
-      {!history && !usesViewCount(trend) && (
-        <View style={styles.track}>
-          <View style={[styles.fill, { width: `${trend.momentum}%` }]} />
-        </View>
-      )}
+      {!history && !usesViewCount(trend) && <MomentumBar momentum={trend.momentum} />}
 
       <RawFigures metrics={trend.metrics} />
     </Card>
@@ -121,12 +119,6 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  track: {
-    marginBottom: spacing.xs,
-    borderRadius: radii.pill,
-    backgroundColor: colors.onEmphasisMuted,
-  },
-  fill: { height: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.accent },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,5 +1,9 @@
 import type { Trend } from '@creator-planner/core/api/trends';
-import { formatTrendFigure, getTrendHistory } from '@creator-planner/core/trends/evidence';
+import {
+  formatTrendFigure,
+  getTrendHistory,
+  usesViewCount,
+} from '@creator-planner/core/trends/evidence';
 import { FRESHNESS_NAMES, getFreshness } from '@creator-planner/core/trends/freshness';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -19,6 +23,8 @@ import { Sparkline } from '../../ui/Sparkline.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
+
+import { MomentumBar } from './MomentumBar.tsx';
 
 export function TopTrendCard({ trend }: { trend: Trend }): ReactNode {
   const navigation = useNavigation();
@@ -58,13 +64,8 @@ export function TopTrendCard({ trend }: { trend: Trend }): ReactNode {
             </View>
           )}
           <View style={styles.growing}>
-            {history ? (
-              <Sparkline points={history.points} color="accent" height={60} />
-            ) : (
-              <Text variant="caption" color="onEmphasisSecondary" numberOfLines={3}>
-                {trend.summary}
-              </Text>
-            )}
+            {history && <Sparkline points={history.points} color="accent" height={60} />}
+            {!history && !usesViewCount(trend) && <MomentumBar momentum={trend.momentum} />}
           </View>
         </View>
       </Touchable>

@@ -23,7 +23,10 @@ import { Text } from '../../ui/Text.tsx';
 import { EvidenceCard } from './EvidenceCard.tsx';
 import { FreshnessBadge } from './FreshnessBadge.tsx';
 import { HookPatternCard } from './HookPatternCard.tsx';
+import { RelatedTrends } from './RelatedTrends.tsx';
 import { TrendSourceDetails } from './TrendSourceDetails.tsx';
+
+const MAX_LARGE_TITLE_LENGTH = 48;
 
 function buildShareText({ title, summary, hookPattern, exampleUrl }: Trend): string {
   return [title, summary, hookPattern, exampleUrl].filter(Boolean).join('\n\n');
@@ -83,7 +86,7 @@ export function TrendDetailScreen({ navigation, route }: ScreenProps<'TrendDetai
   );
 
   return (
-    <Screen footer={footer}>
+    <Screen key={trendId} footer={footer}>
       <ScreenHeader
         title="Trend"
         action={{
@@ -99,7 +102,10 @@ export function TrendDetailScreen({ navigation, route }: ScreenProps<'TrendDetai
         <Badge label={TREND_FORMAT_NAMES[trend.format]} />
         <FreshnessBadge observedAt={trend.observedAt} />
       </BadgeRow>
-      <Text role="heading" variant="title">
+      <Text
+        role="heading"
+        variant={trend.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+      >
         {trend.title}
       </Text>
       {trend.summary !== '' && (
@@ -112,6 +118,7 @@ export function TrendDetailScreen({ navigation, route }: ScreenProps<'TrendDetai
       {trend.hookPattern !== '' && <HookPatternCard trend={trend} />}
       <TrendTags trend={trend} />
       <TrendSourceDetails trend={trend} />
+      <RelatedTrends trend={trend} />
     </Screen>
   );
 }

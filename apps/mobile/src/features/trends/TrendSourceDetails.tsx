@@ -1,7 +1,7 @@
 import type { Trend } from '@creator-planner/core/api/trends';
 import { PLATFORM_NAMES } from '@creator-planner/core/platforms';
 import { getIsoDate } from '@creator-planner/core/time/calendar';
-import { formatAge, formatDate } from '@creator-planner/core/time/dateText';
+import { formatAge, formatDay } from '@creator-planner/core/time/dateText';
 import { usesViewCount } from '@creator-planner/core/trends/evidence';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -67,7 +67,7 @@ export function TrendSourceDetails({ trend }: { trend: Trend }): ReactNode {
       )}
 
       <Text variant="caption" color="textSecondary">
-        {`${SOURCE_NAMES[trend.source]} · seen ${formatAge(trend.observedAt, now)} · ends ${formatDate(expiryDate)}\n`}
+        {`${SOURCE_NAMES[trend.source]} · seen ${formatAge(trend.observedAt, now)} · ends ${formatDay(expiryDate, getIsoDate(now))}\n`}
         {figureExplanation}
       </Text>
     </>

@@ -2,6 +2,7 @@ import { isWellFormedCursor } from '@creator-planner/core/api/cursor';
 import { hasErrorCode } from '@creator-planner/core/api/errors';
 import {
   MAX_PUSH_LENGTH,
+  type PullResponse,
   type RefusalReason,
   type Usage,
   type WriteResult,
@@ -117,9 +118,9 @@ export class SyncClient {
   async #pullChanges(): Promise<void> {
     const { api, table, storage, onPulled } = this.#options;
 
-    let page;
+    let page: PullResponse | undefined;
     do {
-      page = await api.pullChanges(storage.getString(CURSOR_KEY));
+      page = await api.pullChanges(page?.cursor ?? storage.getString(CURSOR_KEY));
       table.applyChanges(page.changes);
       // The cursor is stored last, so a restart in between pulls the page again.
       storage.set(CURSOR_KEY, page.cursor);

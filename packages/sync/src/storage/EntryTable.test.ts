@@ -1,4 +1,4 @@
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test, vi } from 'vitest';
 
 import { buildDraft } from '../../../../test/support/builders.ts';
 import { StorageError } from '../../../../test/support/failingStorage.ts';
@@ -74,4 +74,15 @@ describe('storage fails during an edit', () => {
 
     expect(listDraftBodies(device.store.listRecords('drafts'))).toEqual(['First', 'Second']);
   });
+});
+
+test('a pull of several pages ends although storage discards writes, as after sign-out', async () => {
+  const { account, device } = await createDevice();
+  await account.saveRecords({ drafts: Array.from({ length: 251 }, () => buildDraft()) });
+  vi.spyOn(device.storage, 'set').mockReturnValue();
+  const pullChanges = vi.spyOn(device.api, 'pullChanges');
+
+  await device.synchronize();
+
+  expect(pullChanges).toHaveBeenCalledTimes(2);
 });

@@ -17,6 +17,8 @@ export const serverConfigSchema = z.object({
     .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP ranges')))
     .optional(),
   DEPLOYMENT_DAILY_GENERATION_LIMIT: z.coerce.number().int().min(0).default(10_000),
+  /** The operator's contact in the privacy policy. */
+  CONTACT_EMAIL: z.email('must be an e-mail address').optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 });
 export type ServerConfig = z.infer<typeof serverConfigSchema>;

@@ -3,13 +3,16 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 
 import { registerAccountRoutes } from './account/routes.ts';
+import { scheduleExpiredRowDeletion } from './auth/expiredRows.ts';
 import { requireSession } from './auth/requireSession.ts';
 import { registerSignInRoutes, registerSignOutRoute } from './auth/routes.ts';
 import type { ServerContext } from './context.ts';
 import { registerGenerationRoutes } from './generation/routes.ts';
+import { drainConnectionsOnClose } from './http/drainConnections.ts';
 import { handleError, handleNotFound } from './http/errorHandlers.ts';
 import { registerHealthRoute } from './http/healthRoute.ts';
 import { createLoggerOptions } from './http/logging.ts';
+import { registerPageRoutes } from './pages/routes.ts';
 import { registerSyncRoutes } from './sync/routes.ts';
 import { registerTrendRoutes } from './trends/routes.ts';
 
@@ -28,6 +31,8 @@ export async function createServer(context: ServerContext): Promise<FastifyInsta
   server.setSerializerCompiler(() => (body) => JSON.stringify(body));
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleNotFound);
+  drainConnectionsOnClose(server);
+  scheduleExpiredRowDeletion(server, context);
 
   await server.register(fastifySwagger, {
     openapi: {
@@ -41,6 +46,7 @@ export async function createServer(context: ServerContext): Promise<FastifyInsta
 
   registerHealthRoute(server, context);
   registerSignInRoutes(server, context);
+  server.register((pageScope) => registerPageRoutes(pageScope, context));
 
   server.register(async (authenticatedScope) => {
     requireSession(authenticatedScope, context);

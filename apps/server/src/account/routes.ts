@@ -20,7 +20,7 @@ export function registerAccountRoutes(server: TypedServer, context: ServerContex
 
   const deletionSchema = { summary: 'Erase the account and all of its records', response };
   server.delete('/v1/account', { schema: deletionSchema }, async (request, reply) => {
-    await deleteAccount(context.database, request.userId);
+    await deleteAccount(context.database, { id: request.userId });
     return reply.code(204).send();
   });
 

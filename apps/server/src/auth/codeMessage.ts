@@ -2,8 +2,14 @@ import { CODE_LIFETIME_MINUTES } from '@creator-planner/core/api/auth';
 
 import type { MailMessage } from './mailer.ts';
 
-export function buildCodeMessage(email: string, code: string): MailMessage {
-  const instruction = 'Enter this code in Creator Planner to sign in:';
+const INSTRUCTIONS = {
+  signIn: 'Enter this code in Creator Planner to sign in:',
+  accountDeletion: 'Enter this code to delete your Creator Planner account and everything in it:',
+};
+export type CodePurpose = keyof typeof INSTRUCTIONS;
+
+export function buildCodeMessage(email: string, code: string, purpose: CodePurpose): MailMessage {
+  const instruction = INSTRUCTIONS[purpose];
   const validity = `It works once, for the next ${CODE_LIFETIME_MINUTES} minutes.`;
   const disclaimer = 'If you didn’t ask for it, you can ignore this e-mail.';
 

@@ -13,19 +13,24 @@ export interface RateLimit {
   window: DurationLike;
 }
 
+function hashKey({ config }: ServerContext, { name }: RateLimit, subject: string): Buffer {
+  return computeHmac(config.AUTH_SECRET, `${name}:${subject}`);
+}
+
 /** Counts one request by `subject` in a fixed window, and throws if that exceeds the limit. */
 export async function consumeRateLimit(
-  { database, config, getNow }: ServerContext,
-  { name, maxCount, window }: RateLimit,
+  context: ServerContext,
+  limit: RateLimit,
   subject: string,
 ): Promise<void> {
-  const now = getNow();
+  const { name, maxCount, window } = limit;
+  const now = context.getNow();
   const isExpired = sql`rate_limits.resets_at <= ${now.toISO()}`;
 
-  const { count, resetsAt } = await database
+  const { count, resetsAt } = await context.database
     .insertInto('rateLimits')
     .values({
-      keyHash: computeHmac(config.AUTH_SECRET, `${name}:${subject}`),
+      keyHash: hashKey(context, limit, subject),
       count: 1,
       resetsAt: now.plus(window).toISO(),
     })
@@ -45,4 +50,17 @@ export async function consumeRateLimit(
       retryAfterSeconds: Math.ceil((Date.parse(resetsAt) - now.toMillis()) / 1000),
     });
   }
+}
+
+/** Takes back one request that `consumeRateLimit` counted. */
+export async function refundRateLimit(
+  context: ServerContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  await context.database
+    .updateTable('rateLimits')
+    .set({ count: sql`count - 1` })
+    .where('keyHash', '=', hashKey(context, limit, subject))
+    .execute();
 }

@@ -9,17 +9,9 @@ import * as z from 'zod';
 import type { ServerContext } from '../context.ts';
 import type { TypedServer } from '../http/typedServer.ts';
 
-import { consumeRateLimit, type RateLimit } from './rateLimit.ts';
 import { getBearerToken } from './requireSession.ts';
 import { createSession, revokeSession } from './sessions.ts';
-import { redeemSignInCode, sendSignInCode } from './signInCodes.ts';
-
-// High enough for a mobile carrier that puts many phones behind one address.
-const IP_RATE_LIMIT: RateLimit = {
-  name: 'code requests per IP address and hour',
-  maxCount: 100,
-  window: { hours: 1 },
-};
+import { redeemCode, sendCode } from './signInCodes.ts';
 
 export function registerSignInRoutes(server: TypedServer, context: ServerContext): void {
   const codeSchema = {
@@ -28,8 +20,7 @@ export function registerSignInRoutes(server: TypedServer, context: ServerContext
     response: { 204: z.undefined(), default: errorResponseSchema },
   };
   server.post('/v1/auth/code', { schema: codeSchema }, async (request, reply) => {
-    await consumeRateLimit(context, IP_RATE_LIMIT, request.ip);
-    await sendSignInCode(context, request.body.email);
+    await sendCode(context, { ...request.body, ipAddress: request.ip, purpose: 'signIn' });
     return reply.code(204).send();
   });
 
@@ -39,7 +30,7 @@ export function registerSignInRoutes(server: TypedServer, context: ServerContext
     response: { 200: sessionResponseSchema, default: errorResponseSchema },
   };
   server.post('/v1/auth/session', { schema: sessionSchema }, async (request) => {
-    await redeemSignInCode(context, request.body);
+    await redeemCode(context, request.body);
     return createSession(context, request.body.email);
   });
 }

@@ -47,3 +47,14 @@ test("signing out keeps the account's other sessions", async () => {
 
   expect(await getPullStatus(tablet)).toBe(200);
 });
+
+test('the 51st session of an account ends the least recently used one', async () => {
+  const phone = await server.signIn();
+  const tablet = await server.signIn(phone.email);
+  server.advanceTime({ hours: 1 });
+  await phone.pullChanges();
+
+  for (let index = 0; index < 49; index += 1) await server.signIn(phone.email);
+
+  expect([await getPullStatus(phone), await getPullStatus(tablet)]).toEqual([200, 401]);
+});

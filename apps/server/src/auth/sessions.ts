@@ -3,35 +3,50 @@ import { randomBytes } from 'node:crypto';
 import type { SessionResponse } from '@creator-planner/core/api/auth';
 
 import type { ServerContext } from '../context.ts';
+import type { Database } from '../database/connection.ts';
 
 import { hashToken } from './hashes.ts';
 
 const HOUR_MS = 3_600_000;
-const SESSION_IDLE_TIMEOUT_MS = 30 * 24 * HOUR_MS;
+export const SESSION_IDLE_TIMEOUT_MS = 30 * 24 * HOUR_MS;
 // `lastUsedAt` is written at most this often, so that most requests only read.
 const LAST_USE_RESOLUTION_MS = HOUR_MS;
+const MAX_SESSION_COUNT = 50;
+
+/** Deletes the least recently used sessions, so that the account has capacity for one more. */
+async function evictSessions(transaction: Database, userId: string): Promise<void> {
+  const excessSessions = transaction
+    .selectFrom('sessions')
+    .select('tokenHash')
+    .where('userId', '=', userId)
+    .orderBy('lastUsedAt', 'desc')
+    .offset(MAX_SESSION_COUNT - 1);
+  await transaction.deleteFrom('sessions').where('tokenHash', 'in', excessSessions).execute();
+}
 
 /** Creates a session, and the account if the address has none. */
-export async function createSession(
+export function createSession(
   { database, getNow }: ServerContext,
   email: string,
 ): Promise<SessionResponse> {
   const now = getNow().toISO();
-
-  const user = await database
-    .insertInto('users')
-    .values({ email, createdAt: now })
-    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
-    .returning('id')
-    .executeTakeFirstOrThrow();
-
   const token = randomBytes(32).toString('base64url');
-  await database
-    .insertInto('sessions')
-    .values({ tokenHash: hashToken(token), userId: user.id, lastUsedAt: now })
-    .execute();
 
-  return { token, uid: user.id };
+  return database.transaction().execute(async (transaction) => {
+    const user = await transaction
+      .insertInto('users')
+      .values({ email, createdAt: now })
+      .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+      .returning('id')
+      .executeTakeFirstOrThrow();
+
+    await evictSessions(transaction, user.id);
+    await transaction
+      .insertInto('sessions')
+      .values({ tokenHash: hashToken(token), userId: user.id, lastUsedAt: now })
+      .execute();
+    return { token, uid: user.id };
+  });
 }
 
 /** Returns the user id of a live session and records the use, or returns null. */

@@ -1,4 +1,4 @@
-import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { buildEmail } from '../../../../test/support/builders.ts';
 import { startTestServer } from '../../../../test/support/testServer.ts';
@@ -130,4 +130,22 @@ test('the response does not reveal whether an address has an account', async () 
 
 test('a list of addresses is rejected', async () => {
   expect((await requestCode('a@example.com,b@example.com')).body.code).toBe('invalid_request');
+});
+
+test('a code allows no attempt before it is delivered', async () => {
+  const email = buildEmail();
+  let response;
+  vi.spyOn(server.mailer, 'sendMail').mockImplementationOnce(async ({ subject }) => {
+    response = await submitCode(email, subject.match(/\d{6}/)[0]);
+  });
+
+  await requestCode(email);
+
+  expect(response.body.code).toBe('invalid_code');
+});
+
+test('a code is not valid for another address', async () => {
+  const { code } = await receiveCode();
+
+  expect((await submitCode(buildEmail(), code)).body.code).toBe('invalid_code');
 });

@@ -10,9 +10,10 @@ import { ApiError } from '@creator-planner/core/api/errors';
 
 import type { ServerContext } from '../context.ts';
 
-import { buildCodeMessage } from './codeMessage.ts';
+import { buildCodeMessage, type CodePurpose } from './codeMessage.ts';
 import { computeHmac } from './hashes.ts';
-import { consumeRateLimit, type RateLimit } from './rateLimit.ts';
+import { getNetworkPrefix } from './networkPrefix.ts';
+import { consumeRateLimit, type RateLimit, refundRateLimit } from './rateLimit.ts';
 
 const MAX_ATTEMPT_COUNT = 5;
 const EMAIL_RATE_LIMIT: RateLimit = {
@@ -20,6 +21,22 @@ const EMAIL_RATE_LIMIT: RateLimit = {
   maxCount: 5,
   window: { hours: 1 },
 };
+// High enough for a mobile carrier that puts many phones behind one address.
+const IP_RATE_LIMIT: RateLimit = {
+  name: 'code requests per IP address and hour',
+  maxCount: 100,
+  window: { hours: 1 },
+};
+
+interface CodeRequest {
+  email: string;
+  ipAddress: string;
+  purpose: CodePurpose;
+}
+
+function createInvalidCodeError(): ApiError {
+  return new ApiError({ code: 'invalid_code', message: 'code is incorrect, used or expired' });
+}
 
 function generateCode(): string {
   return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
@@ -32,7 +49,12 @@ function hashCode({ config }: ServerContext, { email, code }: SessionRequest): B
 /** Replaces the address's code, unless that code is younger than the resend delay. */
 async function storeCode(context: ServerContext, credentials: SessionRequest): Promise<void> {
   const now = context.getNow();
-  const row = { codeHash: hashCode(context, credentials), attemptCount: 0, createdAt: now.toISO() };
+  const row = {
+    codeHash: hashCode(context, credentials),
+    // An undelivered code does not count toward the hourly limit, so it must allow no attempt.
+    attemptCount: MAX_ATTEMPT_COUNT,
+    createdAt: now.toISO(),
+  };
 
   const storedRow = await context.database
     .insertInto('signInCodes')
@@ -65,7 +87,40 @@ async function deleteCode(context: ServerContext, credentials: SessionRequest): 
   return numDeletedRows > 0;
 }
 
-export async function sendSignInCode(context: ServerContext, email: string): Promise<void> {
+async function grantAttempts(
+  context: ServerContext,
+  credentials: SessionRequest,
+  attemptCount: number,
+): Promise<void> {
+  await context.database
+    .updateTable('signInCodes')
+    .set((builder) => ({ attemptCount: builder('attemptCount', '-', attemptCount) }))
+    .where('email', '=', credentials.email)
+    .where('codeHash', '=', hashCode(context, credentials))
+    .execute();
+}
+
+/** Counts one attempt, and throws `invalid_code` unless the code is correct. */
+async function attemptCode(context: ServerContext, credentials: SessionRequest): Promise<void> {
+  // The attempt is counted before the comparison, so concurrent attempts cannot exceed the limit.
+  const { codeHash } = await context.database
+    .updateTable('signInCodes')
+    .set((builder) => ({ attemptCount: builder('attemptCount', '+', 1) }))
+    .where('email', '=', credentials.email)
+    .where('attemptCount', '<', MAX_ATTEMPT_COUNT)
+    .where('createdAt', '>', context.getNow().minus({ minutes: CODE_LIFETIME_MINUTES }).toISO())
+    .returning('codeHash')
+    .executeTakeFirstOrThrow(createInvalidCodeError);
+
+  if (!timingSafeEqual(codeHash, hashCode(context, credentials))) throw createInvalidCodeError();
+}
+
+/** Never reads `users`, so neither the outcome nor its timing shows whether an account exists. */
+export async function sendCode(
+  context: ServerContext,
+  { email, ipAddress, purpose }: CodeRequest,
+): Promise<void> {
+  await consumeRateLimit(context, IP_RATE_LIMIT, getNetworkPrefix(ipAddress));
   const credentials = { email, code: generateCode() };
 
   // One transaction, so a request over the hourly limit leaves the previous code valid.
@@ -75,31 +130,30 @@ export async function sendSignInCode(context: ServerContext, email: string): Pro
   });
 
   try {
-    await context.mailer.sendMail(buildCodeMessage(email, credentials.code));
+    await context.mailer.sendMail(buildCodeMessage(email, credentials.code, purpose));
   } catch (cause) {
-    // The unsent code must not start the resend delay.
+    // Retries during an outage must not lock the address out once mail works again.
     await deleteCode(context, credentials);
+    await refundRateLimit(context, EMAIL_RATE_LIMIT, email);
     throw new ApiError({ code: 'unavailable', message: 'Mail delivery failed' }, { cause });
   }
+  await grantAttempts(context, credentials, MAX_ATTEMPT_COUNT);
 }
 
-/** Counts one attempt, and deletes the code if it is correct. Throws `invalid_code` otherwise. */
-export async function redeemSignInCode(
+/** Throws `invalid_code` unless the code is correct. A correct code stays valid. */
+export async function verifyCode(
   context: ServerContext,
   credentials: SessionRequest,
 ): Promise<void> {
-  // The attempt is counted before the comparison, so concurrent attempts cannot exceed the limit.
-  const attempt = await context.database
-    .updateTable('signInCodes')
-    .set((builder) => ({ attemptCount: builder('attemptCount', '+', 1) }))
-    .where('email', '=', credentials.email)
-    .where('attemptCount', '<', MAX_ATTEMPT_COUNT)
-    .where('createdAt', '>', context.getNow().minus({ minutes: CODE_LIFETIME_MINUTES }).toISO())
-    .returning('codeHash')
-    .executeTakeFirst();
+  await attemptCode(context, credentials);
+  await grantAttempts(context, credentials, 1);
+}
 
-  const isCorrect = attempt && timingSafeEqual(attempt.codeHash, hashCode(context, credentials));
-  if (!isCorrect || !(await deleteCode(context, credentials))) {
-    throw new ApiError({ code: 'invalid_code', message: 'code is incorrect, used or expired' });
-  }
+/** Throws `invalid_code` unless the code is correct. A correct code is deleted. */
+export async function redeemCode(
+  context: ServerContext,
+  credentials: SessionRequest,
+): Promise<void> {
+  await attemptCode(context, credentials);
+  if (!(await deleteCode(context, credentials))) throw createInvalidCodeError();
 }

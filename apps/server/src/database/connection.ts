@@ -7,6 +7,8 @@ import type { Tables } from './tables.ts';
 export type Database = Kysely<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+// If a host fails in a transaction, PostgreSQL releases the user's row lock after this time.
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 /** Parses column values into the types of the record schemas. */
 function createTypeParsers(): pg.CustomTypesConfig {
@@ -29,6 +31,7 @@ export function connectDatabase(databaseUrl: string): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types: createTypeParsers(),
   });
   pool.on('error', ignoreConnectionError);

@@ -14,17 +14,26 @@ function toErrorResponse(error: FastifyError | ApiError): ErrorResponse {
   return { code: 'internal', message: 'Internal server error' };
 }
 
+/** Logs a failure of the server, and returns what the client may learn about `error`. */
+export function reportError(
+  error: FastifyError | ApiError,
+  request: FastifyRequest,
+): ErrorResponse {
+  const response = toErrorResponse(error);
+  if (ERROR_STATUS_CODES[response.code] >= 500) {
+    request.log.error({ err: error.cause ?? error }, 'request failed');
+  }
+  return response;
+}
+
 export function handleError(
   error: FastifyError | ApiError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const response = toErrorResponse(error);
-  const statusCode = ERROR_STATUS_CODES[response.code];
-
-  if (statusCode >= 500) request.log.error({ err: error.cause ?? error }, 'request failed');
+  const response = reportError(error, request);
   if (response.retryAfterSeconds) reply.header('retry-after', response.retryAfterSeconds);
-  reply.code(statusCode).send(response);
+  reply.code(ERROR_STATUS_CODES[response.code]).send(response);
 }
 
 export function handleNotFound(request: FastifyRequest): never {

@@ -8,7 +8,7 @@ import { createRefusal } from './parseWrites.ts';
 import { countRecords, type RecordRow, type StoredMetadata } from './recordQueries.ts';
 
 /** Records plus tombstones. Tombstones are never pruned, because a device may be offline for long. */
-export const MAX_ID_COUNT = 200_000;
+const MAX_ID_COUNT = 200_000;
 
 interface RowCounts {
   recordCount: number;

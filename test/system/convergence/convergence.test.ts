@@ -9,7 +9,7 @@ import { startTestServer } from '../../support/testServer.ts';
 import { DEVICE_COUNT, OPERATION_HANDLERS, operationArbitrary } from './operations.ts';
 import { getText, SimulatedCreator, TEXT_COLLECTIONS, TextModel } from './SimulatedCreator.ts';
 
-const RUN_COUNT = Number(process.env.SYNC_TEST_RUN_COUNT || 40);
+const RUN_COUNT = Number(process.env.SYNC_TEST_RUN_COUNT || 50);
 const SEED = Number(process.env.SYNC_TEST_SEED || 1);
 // Shrinking a counterexample takes several hundred additional runs.
 const TIMEOUT_MS = (RUN_COUNT + 500) * 2_000;

@@ -1,0 +1,100 @@
+import type { PartialOutput, TaskOutputs } from '@creator-planner/core/api/generation';
+import { useLayoutEffect } from 'react';
+import { AccessibilityInfo, Keyboard } from 'react-native';
+
+import { useAccount } from '../../data/account/AccountContext.ts';
+import { type GenerationStatus, useGeneration } from '../../data/generation/useGeneration.ts';
+import { useLocalSelector } from '../../data/useLocalValue.ts';
+
+import {
+  isSavedAsDraft,
+  replaceResult,
+  type Submission,
+  type Tool,
+  type ToolRun,
+  type ToolTask,
+} from './toolState.ts';
+import { type DisplayedOutput, useDisplayedOutput } from './useDisplayedOutput.ts';
+
+export interface GenerationControls extends GenerationStatus {
+  start: () => void;
+  stop: () => void;
+}
+
+export interface ToolController<Task extends ToolTask, Output> {
+  tool: Tool<Task, Output>;
+  /** Null while the inputs are displayed. */
+  source: DisplayedOutput<Task, Output> | null;
+  /** `start` submits the inputs, or repeats the request of the displayed output. */
+  generation: GenerationControls;
+  keepPartialOutput: () => void;
+  discardPartialOutput: () => void;
+}
+
+/** Runs the generations of `tool`. Only a finished or kept run replaces the stored result. */
+export function useTool<Task extends ToolTask, Output>(
+  tool: Tool<Task, Output>,
+  createSubmission: (topic: string) => Submission<Task>,
+): ToolController<Task, Output> {
+  const { localStore, createId } = useAccount();
+  const generation = useGeneration<Task>(tool.key);
+  const source = useDisplayedOutput(tool, generation);
+  const hasRun = useLocalSelector(tool.run, (run) => run !== null);
+
+  // A result that has become a draft is finished work, so the next visit starts at the inputs.
+  useLayoutEffect(() => {
+    const { result } = localStore.getValue(tool.state);
+    if (!result || !isSavedAsDraft(result)) return;
+    localStore.updateValue(tool.state, { isResultOpen: false });
+  }, [localStore, tool]);
+
+  function storeResult(
+    { id, submission }: ToolRun<Task, Output>,
+    rawOutput: PartialOutput<TaskOutputs[Task]>,
+    isSample: boolean,
+  ): void {
+    const displayedRun = localStore.getValue(tool.run);
+    const output = tool.completeOutput(rawOutput, displayedRun?.selection ?? {});
+    const result = { id, submission, output, isSample, hasUnsavedEdits: false, draftIds: {} };
+
+    replaceResult(localStore, tool, result);
+    if (displayedRun) localStore.updateValue(tool.state, { isResultOpen: true });
+    localStore.setValue(tool.run, null);
+  }
+
+  async function generateOutput(): Promise<void> {
+    if (generation.isRunning) return;
+    Keyboard.dismiss();
+
+    const topic = localStore.getValue(tool.topic).trim();
+    const submission = source?.submission ?? createSubmission(topic);
+    const run = { id: createId(), submission, selection: {} };
+    localStore.setValue(tool.run, run);
+
+    const result = await generation.start(submission.request);
+    if (!result) return;
+    storeResult(run, result.output, result.isSample);
+    AccessibilityInfo.announceForAccessibility('Your results are ready');
+  }
+
+  function keepPartialOutput(): void {
+    const run = localStore.getValue(tool.run);
+    // The server reports `isSample` with a result only, so the last result's value stands in.
+    const isSample = localStore.getValue(tool.state).result?.isSample ?? false;
+    if (run && generation.partial) storeResult(run, generation.partial, isSample);
+  }
+
+  return {
+    tool,
+    source,
+    generation: {
+      isRunning: generation.isRunning,
+      blocker: generation.blocker,
+      failure: hasRun ? generation.failure : null,
+      start: () => void generateOutput(),
+      stop: generation.stop,
+    },
+    keepPartialOutput,
+    discardPartialOutput: () => localStore.setValue(tool.run, null),
+  };
+}

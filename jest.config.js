@@ -1,9 +1,17 @@
+import './test/support/loadEnvironment.js';
+
 import { createRequire } from 'node:module';
 
 const require = createRequire(import.meta.url);
 
 // jest-expo otherwise replaces `fetch` with a stub, and these tests call a real server.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+// jest-expo 59 warns unless React Native's preset has this pattern, although it then replaces it.
+// Remove this when jest-expo accepts the pattern of React Native 0.89.
+require('@react-native/jest-preset').transformIgnorePatterns = [
+  'node_modules/(?!((jest-)?react-native|@react-native(-community)?)/)',
+];
 
 const UNTRANSPILED_PACKAGES = [
   'react-native',

@@ -1,3 +1,5 @@
+import './test/support/loadEnvironment.js';
+
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './test/support/browser/findChromium.ts';

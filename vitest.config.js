@@ -1,3 +1,5 @@
+import './test/support/loadEnvironment.js';
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({

@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { ReportSheet } from '../../components/generation/ReportSheet.tsx';
 import { useAccount } from '../../data/account/AccountContext.ts';
 import { deleteWithUndo } from '../../data/deleteWithUndo.ts';
+import { useRecord } from '../../data/useRecords.ts';
 import { MenuSheet } from '../../ui/MenuSheet.tsx';
 import { type SheetState, useSheet } from '../../ui/useSheet.ts';
 
@@ -17,6 +18,7 @@ export function IdeaMenu({ state, idea }: { state: SheetState; idea: Idea }): Re
   const navigation = useNavigation();
   const reportSheet = useSheet();
   const { id, title, angle, outline } = idea;
+  const draft = useRecord('drafts', idea.draftId);
 
   return (
     <>
@@ -35,7 +37,7 @@ export function IdeaMenu({ state, idea }: { state: SheetState; idea: Idea }): Re
             onSelect: () => store.updateRecord('ideas', id, { isConflictCopy: false }),
           },
           idea.stage !== 'raw' && {
-            label: 'Report this outline',
+            label: draft ? 'Report this outline and draft' : 'Report this outline',
             icon: Flag,
             onSelect: reportSheet.open,
           },
@@ -48,7 +50,7 @@ export function IdeaMenu({ state, idea }: { state: SheetState; idea: Idea }): Re
           },
         ]}
       />
-      <ReportSheet state={reportSheet} task="structure" output={{ title, angle, outline }} />
+      <ReportSheet state={reportSheet} task="structure" output={{ title, angle, outline, draft }} />
     </>
   );
 }

@@ -8,6 +8,7 @@ import type { LocalValue } from '../../data/account/LocalStore.ts';
 import { createDraft } from '../../data/drafts/draftActions.ts';
 import { type Generation, useGeneration } from '../../data/generation/useGeneration.ts';
 import { useDefaultPlatform } from '../../data/useDefaultPlatform.ts';
+import { showToast } from '../../ui/toast.ts';
 
 /** The ideas whose structure the server reported as a sample. */
 export const SAMPLE_IDEA_IDS: LocalValue<string[]> = { key: 'sampleIdeaIds', defaultValue: [] };
@@ -64,9 +65,10 @@ export function useDraftActions(
   async function generateDraft(): Promise<void> {
     const inputs = buildIdeaInputs(idea, platform);
     const result = await generation.start({ task: 'build', platform, inputs });
-    if (result && account.store.getRecord('ideas', idea.id)) {
-      createLinkedDraft(convertBuildOutput(result.output, platform));
-    }
+    if (!result || !account.store.getRecord('ideas', idea.id)) return;
+
+    createLinkedDraft(convertBuildOutput(result.output, platform));
+    if (result.isSample) showToast({ message: 'Sample draft: example text, not from an AI.' });
   }
 
   return {

@@ -1,12 +1,12 @@
 import { LIBRARY_KIND_NAMES } from '@creator-planner/core/library/kindNames';
+import { searchLibrary } from '@creator-planner/core/library/searchLibrary';
 import {
   LIBRARY_KINDS,
   type LibraryItem,
   type LibraryKind,
 } from '@creator-planner/core/records/libraryItem';
-import { compareStrings } from '@creator-planner/core/records/recordFields';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useRecords } from '../../data/useRecords.ts';
@@ -14,10 +14,11 @@ import { Card } from '../../ui/Card.tsx';
 import { Chip, ChipScroller } from '../../ui/Chip.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Sheet, SheetList } from '../../ui/Sheet.tsx';
-import { TemplateText } from '../../ui/TemplateText.tsx';
 import { spacing } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import type { SheetState } from '../../ui/useSheet.ts';
+
+import { LibraryItemText } from './LibraryItemText.tsx';
 
 interface LibraryPickerProps {
   state: SheetState;
@@ -33,11 +34,13 @@ function LibraryPickerContent({
   onSelect,
 }: LibraryPickerProps): ReactNode {
   const items = useRecords('library');
-  const availableKinds = kinds.filter((kind) => items.some((item) => item.kind === kind));
+  const allGroups = useMemo(() => searchLibrary(items), [items]);
   const [pickedKind, setPickedKind] = useState<LibraryKind>();
-  const selectedKind = pickedKind ?? availableKinds[0];
 
-  if (selectedKind === undefined) {
+  const groups = kinds.flatMap((kind) => allGroups.filter((group) => group.kind === kind));
+  const selectedGroup = groups.find(({ kind }) => kind === pickedKind) ?? groups[0];
+
+  if (!selectedGroup) {
     return (
       <EmptyState
         icon={Bookmark}
@@ -50,24 +53,23 @@ function LibraryPickerContent({
   return (
     <>
       <ChipScroller>
-        {availableKinds.map((kind) => (
+        {groups.map(({ kind }) => (
           <Chip
             key={kind}
             label={LIBRARY_KIND_NAMES[kind].plural}
-            isSelected={kind === selectedKind}
+            isSelected={kind === selectedGroup.kind}
             onPress={() => setPickedKind(kind)}
           />
         ))}
       </ChipScroller>
       <SheetList
-        data={items
-          .filter((item) => item.kind === selectedKind)
-          .sort((left, right) => compareStrings(right.createdAt, left.createdAt))}
+        key={selectedGroup.kind}
+        data={selectedGroup.items}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => (
           <Touchable onPress={() => state.close(() => onSelect(item))} style={styles.item}>
             <Card>
-              <TemplateText text={item.text} variant="menuItem" numberOfLines={4} />
+              <LibraryItemText item={item} />
             </Card>
           </Touchable>
         )}

@@ -1,18 +1,33 @@
 import { getInsertion } from '@creator-planner/core/library/getInsertion';
+import { LIBRARY_KIND_NAMES } from '@creator-planner/core/library/kindNames';
+import { addTags } from '@creator-planner/core/library/tags';
 import type { LibraryItem } from '@creator-planner/core/records/libraryItem';
 import type { RecordStore } from '@creator-planner/sync/RecordStore';
 
 import { showToast } from '../../ui/toast.ts';
 import type { Account } from '../account/openAccount.ts';
+import { deleteWithUndo } from '../deleteWithUndo.ts';
 
 export type NewLibraryItem = Pick<LibraryItem, 'kind' | 'text' | 'tags' | 'platform'>;
 
-/** Returns the id of the new item. */
-export function createLibraryItem(account: Account, item: NewLibraryItem): string {
+/** Returns the id of the new item. Tags that the server would refuse are omitted. */
+export function createLibraryItem(
+  account: Account,
+  item: NewLibraryItem,
+  createdAt = account.getTimestamp(),
+): string {
   const id = account.createId();
-  const createdAt = account.getTimestamp();
-  account.store.saveRecord('library', { ...item, id, createdAt, isConflictCopy: false });
+  const { tags } = addTags([], item.tags.join(','));
+  account.store.saveRecord('library', { ...item, id, tags, createdAt, isConflictCopy: false });
   return id;
+}
+
+export function deleteLibraryItem(
+  store: RecordStore,
+  { id, kind }: Pick<LibraryItem, 'id' | 'kind'>,
+): void {
+  const message = `${LIBRARY_KIND_NAMES[kind].singular} deleted`;
+  deleteWithUndo(store, { collection: 'library', ids: [id], message });
 }
 
 /** Saves the items that the Library does not hold yet, and confirms with a toast. */

@@ -2,6 +2,7 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { useSessionController } from '../../data/session/SessionContext.ts';
 import { useProfile } from '../../data/useProfile.ts';
 import type { RouteName } from '../../navigation/routes.ts';
 import { useServices } from '../../services/ServicesContext.ts';
@@ -10,12 +11,21 @@ import { useServices } from '../../services/ServicesContext.ts';
 export function DiagnosticsEffects(): null {
   const { diagnostics } = useServices();
   const { diagnosticsOn } = useProfile();
+  const session = useSessionController();
   const navigationContainer = use(NavigationContainerRefContext);
 
   useEffect(() => {
     diagnostics.configure({ hasConsent: diagnosticsOn });
-    return () => diagnostics.configure({ hasConsent: false });
   }, [diagnostics, diagnosticsOn]);
+
+  // Consent ends with the session. An unmount after a render error keeps it, for the error's report.
+  useEffect(
+    () =>
+      session.state.subscribe(({ status }) => {
+        if (status !== 'signedIn') diagnostics.configure({ hasConsent: false });
+      }),
+    [diagnostics, session],
+  );
 
   useEffect(
     () =>

@@ -19,6 +19,7 @@ test('library', async ({ app, captureState }) => {
   await app.findText('Framework deleted').waitFor();
   await captureState('library-undo');
 
+  await app.pressButton('Undo');
   await app.pressButton('Filter by tag');
   await captureState('library-tag-filter');
 

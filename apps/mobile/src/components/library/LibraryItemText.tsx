@@ -3,6 +3,7 @@ import type { LibraryItem } from '@creator-planner/core/records/libraryItem';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getDirectionStyle } from '../../ui/getDirectionStyle.ts';
 import { TemplateText } from '../../ui/TemplateText.tsx';
 import { spacing } from '../../ui/tokens.ts';
 
@@ -11,12 +12,20 @@ export function LibraryItemText({ item }: { item: LibraryItem }): ReactNode {
 
   return (
     <View style={styles.texts}>
-      {title !== null && <TemplateText text={title} variant="rowTitle" numberOfLines={2} />}
+      {title !== null && (
+        <TemplateText
+          text={title}
+          variant="rowTitle"
+          numberOfLines={2}
+          style={getDirectionStyle(title)}
+        />
+      )}
       <TemplateText
         text={text}
         variant={isHeadlineKind(item.kind) ? 'subheading' : 'body'}
         color={title === null ? 'text' : 'textSecondary'}
         numberOfLines={5}
+        style={getDirectionStyle(text)}
       />
     </View>
   );

@@ -7,6 +7,7 @@ import type { RecordStore } from '@creator-planner/sync/RecordStore';
 import { showToast } from '../../ui/toast.ts';
 import type { Account } from '../account/openAccount.ts';
 import { deleteWithUndo } from '../deleteWithUndo.ts';
+import { updateDraftWithUndo } from '../drafts/updateDraftWithUndo.ts';
 
 export type NewLibraryItem = Pick<LibraryItem, 'kind' | 'text' | 'tags' | 'platform'>;
 
@@ -47,19 +48,9 @@ export function insertLibraryItem(store: RecordStore, draftId: string, item: Lib
   if (!draft) return;
 
   const { field, text } = getInsertion(draft, item);
-  const previousText = draft[field];
-  store.updateRecord('drafts', draftId, { [field]: text });
-
-  function undoInsertion(): void {
-    if (store.getRecord('drafts', draftId)?.[field] === text) {
-      store.updateRecord('drafts', draftId, { [field]: previousText });
-    } else {
-      showToast({ message: 'Not undone, because you’ve edited the text since.' });
-    }
-  }
-
-  showToast({
+  updateDraftWithUndo(store, {
+    draftId,
+    changes: { [field]: text },
     message: 'Inserted into your draft',
-    action: { label: 'Undo', onPress: undoInsertion },
   });
 }

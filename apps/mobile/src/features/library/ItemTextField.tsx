@@ -1,9 +1,12 @@
 import type { LibraryKind } from '@creator-planner/core/records/libraryItem';
+import { formatCount } from '@creator-planner/core/text/numberText';
 import { MAX_FIELD_LENGTH } from '@creator-planner/core/text/storableText';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useRecordLock } from '../../data/useRecordLock.ts';
+import { getDirectionStyle } from '../../ui/getDirectionStyle.ts';
+import { Note } from '../../ui/Note.tsx';
 import { TextField } from '../../ui/TextField.tsx';
 
 import { type ItemEditor, useItemField } from './useItemEditor.ts';
@@ -25,7 +28,6 @@ export function ItemTextField({ editor, autoFocus }: ItemTextFieldProps): ReactN
   const kind = useItemField(editor, 'kind');
   const value = useItemField(editor, 'text');
   const focusHandlers = useRecordLock('library', editor.unsavedItem.id);
-  const isOverlong = value.length > MAX_FIELD_LENGTH;
 
   return (
     <TextField
@@ -36,10 +38,21 @@ export function ItemTextField({ editor, autoFocus }: ItemTextFieldProps): ReactN
       autoCapitalize="sentences"
       value={value}
       onChangeText={(text) => editor.changeItem({ text })}
-      lengthLimit={isOverlong ? MAX_FIELD_LENGTH : undefined}
-      error={isOverlong ? 'Too long to sync. It stays on this phone until you shorten it.' : null}
-      style={styles.input}
+      style={[styles.input, getDirectionStyle(value)]}
       {...focusHandlers}
+    />
+  );
+}
+
+/** For the footer, because both ends of an overlong field are usually off screen. */
+export function ExcessLengthNote({ editor }: { editor: ItemEditor }): ReactNode {
+  const excessLength = useItemField(editor, 'text').length - MAX_FIELD_LENGTH;
+  if (excessLength <= 0) return null;
+
+  return (
+    <Note
+      color="danger"
+      text={`${formatCount(excessLength, 'character')} over. Shorten it to sync.`}
     />
   );
 }

@@ -19,7 +19,7 @@ import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { Section } from '../../ui/SectionHeader.tsx';
 
 import { ItemTagsField } from './ItemTagsField.tsx';
-import { ItemTextField } from './ItemTextField.tsx';
+import { ExcessLengthNote, ItemTextField } from './ItemTextField.tsx';
 import { type ItemEditor, useItemEditor, useItemField } from './useItemEditor.ts';
 
 function KindChips({ editor }: { editor: ItemEditor }): ReactNode {
@@ -93,8 +93,15 @@ export function LibraryItemEditorScreen({
     );
   }
 
+  const footer = (
+    <>
+      <ExcessLengthNote editor={editor} />
+      <Button label="Done" onPress={navigation.goBack} />
+    </>
+  );
+
   return (
-    <Screen footer={<Button label="Done" onPress={navigation.goBack} />}>
+    <Screen footer={footer}>
       <ScreenHeader
         title={`${isNew ? 'New' : 'Edit'} ${kindName}`}
         subtitle={isSaved ? 'Saved' : 'Saves as you type'}
@@ -107,8 +114,8 @@ export function LibraryItemEditorScreen({
         <Banner
           icon={Files}
           title="Conflict copy"
-          message="This changed on two devices, so we kept both versions."
-          action={{ label: 'Keep', onPress: () => editor.changeItem({ isConflictCopy: false }) }}
+          message="Two devices changed the same item. This copy keeps the words that were replaced."
+          action={{ label: 'Dismiss', onPress: () => editor.changeItem({ isConflictCopy: false }) }}
         />
       )}
       <ItemTextField editor={editor} autoFocus={isNew} />

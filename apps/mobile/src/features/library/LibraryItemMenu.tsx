@@ -1,6 +1,7 @@
 import { createBlankContent, getDraftTitle } from '@creator-planner/core/drafts/draftContent';
+import { getFieldName } from '@creator-planner/core/drafts/textAddress';
 import { getInsertion } from '@creator-planner/core/library/getInsertion';
-import { getItemTitle, isHeadlineKind } from '@creator-planner/core/library/itemExcerpt';
+import { getItemTitle } from '@creator-planner/core/library/itemExcerpt';
 import type { Draft } from '@creator-planner/core/records/draft';
 import type { LibraryItem } from '@creator-planner/core/records/libraryItem';
 import { useNavigation } from '@react-navigation/native';
@@ -27,10 +28,10 @@ interface LibraryItemMenuProps {
   item: LibraryItem;
 }
 
-function describeInsertion({ platform }: Draft, { kind }: LibraryItem): string {
-  const isYouTube = platform === 'youtube';
-  if (isHeadlineKind(kind)) return `Replaces its ${isYouTube ? 'title' : 'hook'}`;
-  return `Adds to its ${isYouTube ? 'description' : 'caption'}`;
+function describeInsertion(draft: Draft, item: LibraryItem): string {
+  const { field } = getInsertion(draft, item);
+  const fieldName = getFieldName({ field }, draft.platform).toLowerCase();
+  return `${field === 'hook' ? 'Replaces' : 'Adds to'} its ${fieldName}`;
 }
 
 export function LibraryItemMenu({ state, item }: LibraryItemMenuProps): ReactNode {

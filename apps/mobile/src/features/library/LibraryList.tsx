@@ -64,7 +64,9 @@ export function LibraryList({ items }: { items: readonly LibraryItem[] }): React
           />
         }
       />
-      {itemMenu.value && <LibraryItemMenu state={itemMenu} item={itemMenu.value} />}
+      {itemMenu.phase !== 'closed' && itemMenu.value && (
+        <LibraryItemMenu state={itemMenu} item={itemMenu.value} />
+      )}
     </>
   );
 }

@@ -3,15 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { OfflineBanner } from '../../components/OfflineBanner.tsx';
 import { useAccount } from '../../data/account/AccountContext.ts';
 import { useRecords } from '../../data/useRecords.ts';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
+import { ListControls } from '../../ui/List.tsx';
 import { TabScreen } from '../../ui/TabScreen.tsx';
-import { spacing } from '../../ui/tokens.ts';
 
 import { addStarterItems } from './addStarterItems.ts';
 import { LIBRARY_FILTER } from './libraryFilter.ts';
@@ -48,7 +47,7 @@ export function LibraryScreen(): ReactNode {
           <OfflineBanner />
           <EmptyState
             icon={Bookmark}
-            title="Never start from a blank page"
+            title="No more blank pages"
             message="Keep hooks, frameworks and strategies here, and drop them into any draft."
             action={{ label: 'Add the starter set', onPress: showStarterItems }}
             secondaryAction={{ label: 'Write my own', onPress: openNewItem }}
@@ -56,18 +55,14 @@ export function LibraryScreen(): ReactNode {
         </>
       ) : (
         <>
-          <View style={styles.controls}>
+          <ListControls>
             <OfflineBanner />
             <LibrarySearchField />
             <LibraryFilterChips items={items} />
-          </View>
+          </ListControls>
           <LibraryList items={items} />
         </>
       )}
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-});

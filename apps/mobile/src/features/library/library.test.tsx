@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { launchEditor } from '../../../../../test/support/app/draftEditor.ts';
 import {
   enterText,
   openTab,
@@ -7,8 +8,8 @@ import {
   pressControl,
   waitForRows,
 } from '../../../../../test/support/app/interactions.ts';
-import { launchApp, setAppState } from '../../../../../test/support/app/launchApp.tsx';
-import { buildLibraryItem } from '../../../../../test/support/builders.ts';
+import { launchApp, setAppState, startApp } from '../../../../../test/support/app/launchApp.tsx';
+import { buildDraft, buildLibraryItem } from '../../../../../test/support/builders.ts';
 
 const hook = buildLibraryItem({ text: 'Crème brûlée abs', tags: ['story'], platform: 'tiktok' });
 const framework = buildLibraryItem({
@@ -21,6 +22,16 @@ async function openLibrary(records = { library: [hook, framework] }) {
   const app = await launchApp(records);
   await openTab('Library');
   return app;
+}
+
+async function insertIntoOpenDraft(itemName) {
+  const draft = buildDraft({ hook: 'Towel workout', body: 'Four moves.' });
+  const { phone } = await launchEditor(draft, { library: [hook, framework] });
+  // The iOS back button is native, so a restart leaves the editor.
+  await startApp(phone);
+  await openTab('Library');
+  await pressButton(itemName);
+  await pressButton('Insert into “Towel workout”');
 }
 
 function listGroupTitles() {
@@ -83,6 +94,34 @@ test('a draft started from a hook has its text and platform', async () => {
   await pressButton('Start a draft from this');
 
   await waitForRows('select hook, platform from drafts', [{ hook: hook.text, platform: 'tiktok' }]);
+});
+
+test('a hook is inserted into the open draft, which is then displayed', async () => {
+  await insertIntoOpenDraft(/Crème brûlée/);
+
+  expect(await screen.findByLabelText('Hook')).toHaveDisplayValue(hook.text);
+});
+
+test('a framework is appended to the open draft’s caption', async () => {
+  await insertIntoOpenDraft(/Myth and fact/);
+
+  await waitForRows('select body from drafts', [{ body: `Four moves.\n\n${framework.text}` }]);
+});
+
+test('Undo restores the hook that an insertion replaced', async () => {
+  await insertIntoOpenDraft(/Crème brûlée/);
+
+  await pressButton('Undo');
+
+  expect(screen.getByLabelText('Hook')).toHaveDisplayValue('Towel workout');
+});
+
+test('without an open draft, insertion is not offered', async () => {
+  await openLibrary({ library: [hook], drafts: [buildDraft()] });
+
+  await pressButton(/Crème brûlée/);
+
+  expect(screen.queryByRole('button', { name: /^Insert/ })).toBeNull();
 });
 
 test('a deletion is written when its toast ends', async () => {

@@ -137,7 +137,7 @@ test('text over the storage limit is kept, with its excess length', async () => 
 
   await enterText('Text', 'a'.repeat(50_002));
 
-  expect(screen.getByText('50,002 / 50,000 · 2 over')).toBeOnTheScreen();
+  expect(screen.getByText('2 characters over. Shorten it to sync.')).toBeOnTheScreen();
 });
 
 test('an edit that is concurrent with another device’s keeps both texts', async () => {
@@ -154,10 +154,10 @@ test('an edit that is concurrent with another device’s keeps both texts', asyn
   ]);
 });
 
-test('Keep removes the conflict label', async () => {
+test('Dismiss removes the conflict label', async () => {
   await openItem({ isConflictCopy: true });
 
-  await pressButton('Keep');
+  await pressButton('Dismiss');
 
   await waitForRows('select is_conflict_copy from library_items', [{ isConflictCopy: false }]);
 });

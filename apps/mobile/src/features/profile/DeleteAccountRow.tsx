@@ -34,12 +34,15 @@ export function DeleteAccountRow(): ReactNode {
       await deleteAccount(services, session, account);
       showDeferredToast({ message: 'Your account was deleted' });
     } catch {
-      const message =
-        session.state.getState().status === 'signedIn'
-          ? 'Couldn’t delete your account. Check your connection and try again.'
-          : 'You were signed out before the deletion was confirmed. Sign in to check.';
-      showDeferredToast({ message, isError: true });
       setIsDeleting(false);
+      if (session.state.getState().status === 'signedIn') {
+        showToast({ message: 'Couldn’t delete your account. Try again.', isError: true });
+      } else {
+        showDeferredToast({
+          message: 'You were signed out before the deletion was confirmed. Sign in to check.',
+          isError: true,
+        });
+      }
     }
   }
 

@@ -94,7 +94,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
       <ConfirmSheet
         state={discardConfirmation}
         title="Discard your changes?"
-        message="They aren’t saved yet. Your profile will stay as it was."
+        message="Your profile will stay as it was."
         confirmLabel="Discard changes"
         isDestructive
         onConfirm={closeForm}

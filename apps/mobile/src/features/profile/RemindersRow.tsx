@@ -3,13 +3,13 @@ import Bell from 'lucide-react-native/icons/bell';
 import { type ReactNode, useState } from 'react';
 
 import { useAccount } from '../../data/account/AccountContext.ts';
+import { useAreRemindersOn } from '../../data/reminders/useAreRemindersOn.ts';
 import { useEnableReminders } from '../../data/reminders/useEnableReminders.ts';
-import { useProfile } from '../../data/useProfile.ts';
 import { SwitchRow } from '../../ui/ListRow.tsx';
 
 export function RemindersRow(): ReactNode {
   const { store } = useAccount();
-  const { remindersOn } = useProfile();
+  const areRemindersOn = useAreRemindersOn();
   const enableReminders = useEnableReminders();
   const [isRequestingPermission, setIsRequestingPermission] = useState(false);
 
@@ -24,7 +24,7 @@ export function RemindersRow(): ReactNode {
     <SwitchRow
       icon={Bell}
       label="Reminders"
-      isOn={remindersOn || isRequestingPermission}
+      isOn={areRemindersOn || isRequestingPermission}
       onChange={changeReminders}
     />
   );

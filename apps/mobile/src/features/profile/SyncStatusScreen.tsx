@@ -12,6 +12,7 @@ import { SectionHeader } from '../../ui/SectionHeader.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/tokens.ts';
 
+import { RecordCounts } from './RecordCounts.tsx';
 import { RecordRow, type RecordRowProps } from './RecordRow.tsx';
 import { SyncNowButton } from './SyncNowButton.tsx';
 import { SyncStatusCard } from './SyncStatusCard.tsx';
@@ -38,17 +39,22 @@ function useConflictCopies(collection: 'drafts' | 'ideas' | 'library'): RecordRo
 }
 
 export function SyncStatusScreen(): ReactNode {
-  const { refusedEntries, ...description } = useSyncSummary();
+  const { unsyncedEntries, ...description } = useSyncSummary();
   const conflictCopies = [
     ...useConflictCopies('drafts'),
     ...useConflictCopies('ideas'),
     ...useConflictCopies('library'),
   ];
-  const refusedRecords = refusedEntries.map(({ collection, id, refusalReason, record }) => ({
-    collection,
-    id,
-    detail: describeRefusal(refusalReason, record),
-  }));
+  const pendingRecords = unsyncedEntries
+    .filter(({ status }) => status === 'pending')
+    .map(({ collection, id }) => ({ collection, id }));
+  const refusedRecords = unsyncedEntries
+    .filter(({ status }) => status === 'refused')
+    .map(({ collection, id, refusalReason, record }) => ({
+      collection,
+      id,
+      detail: describeRefusal(refusalReason, record),
+    }));
 
   const conflictNote = (
     <Text variant="caption" color="textSecondary" style={styles.spaced}>
@@ -65,11 +71,13 @@ export function SyncStatusScreen(): ReactNode {
       <ScreenHeader title="Sync" />
       <List
         data={[
-          ...createSectionRows('Only on this phone', refusedRecords),
+          ...createSectionRows('Needs your attention', refusedRecords),
+          ...createSectionRows('Waiting to sync', pendingRecords),
           ...createSectionRows('Conflict copies', conflictCopies),
         ]}
         keyExtractor={({ sectionTitle, record }) => `${sectionTitle}/${getRecordKey(record)}`}
         ListHeaderComponent={<SyncStatusCard {...description} />}
+        ListEmptyComponent={RecordCounts}
         ListFooterComponent={conflictCopies.length > 0 ? conflictNote : null}
         renderItem={({ item: { sectionTitle, position, record } }) => (
           <View style={position.isFirst && styles.spaced}>

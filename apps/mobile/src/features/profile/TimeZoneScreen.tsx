@@ -2,7 +2,6 @@ import { PROFILE_ID } from '@creator-planner/core/records/profile';
 import Search from 'lucide-react-native/icons/search';
 import { IANAZone } from 'luxon';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../data/account/AccountContext.ts';
 import { useProfile } from '../../data/useProfile.ts';
@@ -10,12 +9,11 @@ import type { ScreenProps } from '../../navigation/routes.ts';
 import { useServices } from '../../services/ServicesContext.ts';
 import { CardSegment, getSegmentPosition } from '../../ui/Card.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
-import { List } from '../../ui/List.tsx';
+import { List, ListControls } from '../../ui/List.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { spacing } from '../../ui/tokens.ts';
 
 import { searchTimeZones } from './searchTimeZones.ts';
 import { TimeZoneRow } from './TimeZoneRow.tsx';
@@ -58,12 +56,12 @@ export function TimeZoneScreen({ navigation }: ScreenProps<'TimeZone'>): ReactNo
   return (
     <Screen isScrollable={false}>
       <ScreenHeader title="Time zone" />
-      <View style={styles.controls}>
+      <ListControls>
         <SearchField label="Search city or country" value={query} onChangeText={changeQuery} />
         <Text variant="caption" color="textSecondary">
-          Your week and reminders follow this time zone. Scheduled posts keep their day and time.
+          Your week and reminders follow this zone. Scheduled posts keep their day and time.
         </Text>
-      </View>
+      </ListControls>
 
       <List
         // The key resets the scroll offset when a search starts or ends.
@@ -93,12 +91,3 @@ export function TimeZoneScreen({ navigation }: ScreenProps<'TimeZone'>): ReactNo
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.sm,
-  },
-});

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, pressButton } from '../../../../../test/support/app/interactions.ts';
+import { openTab, pressButton, waitForRows } from '../../../../../test/support/app/interactions.ts';
 import { createPhone, launchApp, setAppState } from '../../../../../test/support/app/launchApp.tsx';
 import { server } from '../../../../../test/support/app/remoteServer.ts';
 import { buildAudit, buildDraft, buildSlot } from '../../../../../test/support/builders.ts';
@@ -131,12 +131,17 @@ describe('account deletion', () => {
   });
 
   test('a sync’s 401 before the response erases the cache', async () => {
+    const responseRelease = Promise.withResolvers();
     const app = await confirmDeletion(async (sendRequest) => {
       const response = await sendRequest();
-      await setAppState('active');
-      await findSignInScreen();
+      await responseRelease.promise;
       return response;
     });
+    await waitForRows('select id from users', []);
+
+    await setAppState('active');
+    await findSignInScreen();
+    responseRelease.resolve();
 
     await screen.findByText('Your account was deleted');
     expect(hasCache(app)).toBe(false);

@@ -36,6 +36,16 @@ test('a change waits offline and is saved after reconnecting', async () => {
   expect(await screen.findByRole('heading', { name: 'All saved' })).toBeOnTheScreen();
 });
 
+test('a waiting change is listed by its text', async () => {
+  const { phone } = await launchApp();
+  phone.setConnected(false);
+  await addLibraryItem('Written on a plane');
+
+  await openSyncStatus('1 waiting');
+
+  expect(screen.getByRole('button', { name: 'Written on a plane' })).toBeOnTheScreen();
+});
+
 test('Sync now reports an unreachable server', async () => {
   const { phone } = await launchApp();
   await openSyncStatus('All saved');

@@ -61,11 +61,11 @@ function describeSyncState({ pendingCount, refusedCount, isOnline }: SyncState):
     tint: 'accent',
     shortTitle: 'All saved',
     title: 'All saved',
-    message: 'Your drafts, ideas, schedule and Library are on this phone and in your account.',
+    message: 'Everything you’ve made is on this phone and in your account.',
   };
 }
 
-export function useSyncSummary(): SyncDescription & { refusedEntries: Entry[] } {
+export function useSyncSummary(): SyncDescription & { unsyncedEntries: Entry[] } {
   const { table } = useAccount();
   const isOnline = useIsOnline();
   const [entries, setEntries] = useState(() => table.listUnsyncedEntries());
@@ -78,8 +78,10 @@ export function useSyncSummary(): SyncDescription & { refusedEntries: Entry[] } 
     }, [table]),
   );
 
-  const refusedEntries = entries.filter((entry) => entry.status === 'refused');
-  const refusedCount = refusedEntries.length;
+  const refusedCount = entries.filter((entry) => entry.status === 'refused').length;
   const pendingCount = entries.length - refusedCount;
-  return { ...describeSyncState({ pendingCount, refusedCount, isOnline }), refusedEntries };
+  return {
+    ...describeSyncState({ pendingCount, refusedCount, isOnline }),
+    unsyncedEntries: entries,
+  };
 }

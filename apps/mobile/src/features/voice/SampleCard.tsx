@@ -11,6 +11,7 @@ import { useAccount } from '../../data/account/AccountContext.ts';
 import { deleteWithUndo } from '../../data/deleteWithUndo.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
+import { getDirectionStyle } from '../../ui/getDirectionStyle.ts';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/tokens.ts';
@@ -31,11 +32,13 @@ export function SampleCard({ sample, index }: { sample: VoiceSample; index: numb
     <Card style={styles.card}>
       <View style={styles.texts}>
         {index >= MAX_VOICE_SAMPLE_COUNT && (
-          <Text variant="label" color="warning">
+          <Text variant="label" color="warning" style={styles.unusedLabel}>
             {`Not used: only your newest ${MAX_VOICE_SAMPLE_COUNT} count`}
           </Text>
         )}
-        <Text>{isLong && !isExpanded ? `${excerpt.trimEnd()}…` : sample.text}</Text>
+        <Text style={getDirectionStyle(excerpt)}>
+          {isLong && !isExpanded ? `${excerpt.trimEnd()}…` : sample.text}
+        </Text>
         {isLong && (
           <Button
             label={isExpanded ? 'Show less' : 'Show all'}
@@ -62,6 +65,7 @@ export function SampleCard({ sample, index }: { sample: VoiceSample; index: numb
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.lg },
   texts: { flex: 1 },
+  unusedLabel: { marginBottom: spacing.xs },
   expandButton: { alignSelf: 'flex-start', marginBottom: -spacing.md },
   removeButton: { margin: -spacing.md },
 });

@@ -1,5 +1,5 @@
 import { VOICE_SAMPLE_LENGTH } from '@creator-planner/core/records/voiceSample';
-import { formatNumber } from '@creator-planner/core/text/numberText';
+import { formatCount } from '@creator-planner/core/text/numberText';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,6 +7,7 @@ import { useAccount } from '../../data/account/AccountContext.ts';
 import type { LocalValue } from '../../data/account/LocalStore.ts';
 import { useLocalSelector, useLocalValue } from '../../data/useLocalValue.ts';
 import { Button } from '../../ui/Button.tsx';
+import { getDirectionStyle } from '../../ui/getDirectionStyle.ts';
 import { Note } from '../../ui/Note.tsx';
 import { TextField } from '../../ui/TextField.tsx';
 
@@ -19,13 +20,13 @@ export function SampleField(): ReactNode {
   return (
     <TextField
       label="New sample"
-      placeholder="Paste a caption or script that sounds like you"
+      placeholder="Paste a post that sounds like you"
       multiline
       autoCapitalize="sentences"
       lengthLimit={VOICE_SAMPLE_LENGTH.max}
       value={value}
       onChangeText={(text) => localStore.setValue(SAMPLE_INPUT, text)}
-      style={styles.input}
+      style={[styles.input, getDirectionStyle(value)]}
     />
   );
 }
@@ -35,8 +36,10 @@ function getSampleError(text: string, isFull: boolean): string | null {
   const { min, max } = VOICE_SAMPLE_LENGTH;
   const { length } = text.trim();
   if (isFull) return 'Remove a sample to add this one.';
-  if (length < min) return `Paste or type at least ${min} characters.`;
-  return length > max ? `Shorten it to ${formatNumber(max)} characters.` : null;
+  if (length < min) return `Use at least ${min} characters.`;
+  return length > max
+    ? `${formatCount(length - max, 'character')} over. Shorten it to add it.`
+    : null;
 }
 
 interface AddSampleButtonProps {

@@ -47,7 +47,7 @@ export function VoiceScreen(): ReactNode {
   }
 
   return (
-    <Screen footer={isFieldVisible && <AddSampleButton isFull={isFull} onAdd={addSample} />}>
+    <Screen footer={hasInput && <AddSampleButton isFull={isFull} onAdd={addSample} />}>
       <ScreenHeader title="Your voice" />
       <OfflineBanner />
       <VoiceSummaryCard sampleCount={samples.length} />

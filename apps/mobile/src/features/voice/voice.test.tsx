@@ -47,8 +47,8 @@ test('half-typed text survives a restart', async () => {
 });
 
 test.each([
-  [19, 'Paste or type at least 20 characters.'],
-  [3_001, 'Shorten it to 3,000 characters.'],
+  [19, 'Use at least 20 characters.'],
+  [3_001, '1 character over. Shorten it to add it.'],
 ])('a sample of %i characters cannot be added', async (length, expectedMessage) => {
   await launchVoiceScreen();
 

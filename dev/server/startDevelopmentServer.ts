@@ -3,10 +3,10 @@ import { createServer } from '@creator-planner/server/createServer';
 import { openDatabase } from '@creator-planner/server/database/openDatabase';
 import type { Generator } from '@creator-planner/server/generation/generator';
 import { createModelGenerator } from '@creator-planner/server/generation/model/modelGenerator';
-import fastifyCors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 import { DateTime } from 'luxon';
 
+import { allowPreviewOrigin } from './allowPreviewOrigin.ts';
 import { createDatabaseIfMissing, getDevelopmentDatabaseUrl } from './databases.ts';
 import { FakeGenerator } from './FakeGenerator.ts';
 import { FakeMailer } from './FakeMailer.ts';
@@ -58,12 +58,7 @@ export async function startDevelopmentServer(): Promise<DevelopmentServer> {
     getNow: () => DateTime.utc(),
   });
   server.addHook('onClose', () => database.destroy());
-  // Only the browser preview is subject to CORS.
-  await server.register(fastifyCors, {
-    origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
-    methods: ['GET', 'POST', 'DELETE'],
-    exposedHeaders: ['etag'],
-  });
+  allowPreviewOrigin(server);
 
   await server.listen({ host: '0.0.0.0', port: config.PORT });
   return { server, port: config.PORT, generatorName };

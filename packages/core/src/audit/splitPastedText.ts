@@ -7,7 +7,7 @@ import { MIN_AUDIT_LENGTHS } from './auditRequirements.ts';
 const MAX_HOOK_LINE_LENGTH = 150;
 
 // A sentence keeps its closing quotation mark and an emoji that follows it.
-const SENTENCE_END_PATTERN = /[.!?…؟।]["'”’»)]?(?: ?\p{So}\S*)?(?=\s)|[。！？]+[」』]?/gu;
+const SENTENCE_END_PATTERN = /[.!?…؟।]["'”’»)]?(?: ?\p{So}\S{0,16})?(?=\s)|[。！？]+[」』]?/gu;
 const ABBREVIATION_PATTERN = /(?:^|[\s.])(?:[a-z]|mrs?|ms|dr|st|vs)\.$/i;
 const MAX_ABBREVIATION_LENGTH = ' mrs.'.length;
 

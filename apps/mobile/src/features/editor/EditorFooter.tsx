@@ -52,7 +52,7 @@ export function EditorFooter({ draftId, platform }: EditorFooterProps): ReactNod
     <>
       <View style={styles.statusRow}>
         <View style={styles.messages}>
-          <LiveTips draftId={draftId} />
+          <LiveTips draftId={draftId} shouldShowEmptyState={auditBlocker === null} />
           {shouldShowActions && auditBlocker !== null && (
             <Text variant="caption" color="textSecondary">
               {auditBlocker}

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginRight: -spacing.md,
-    marginBottom: -spacing.sm,
+    marginBottom: -spacing.md,
   },
   title: { flex: 1 },
 });

@@ -59,6 +59,12 @@ export function ItemListEditor({
     updateDraft((draft) => appendBlankItem(draft, list));
   }
 
+  function removeItem(index: number): void {
+    // Otherwise an item restored by Undo could take the focus.
+    setAutoFocusIndex(undefined);
+    removeItemWithUndo(index);
+  }
+
   function copyList(): void {
     const draft = store.getRecord('drafts', draftId);
     if (draft) copyText(list.buildText(draft));
@@ -87,7 +93,7 @@ export function ItemListEditor({
           index={index}
           itemCount={itemKeys.length}
           onMove={(toIndex) => reorderItem(index, toIndex)}
-          onRemove={() => removeItemWithUndo(index)}
+          onRemove={() => removeItem(index)}
         >
           <ItemFields draftId={draftId} index={index} shouldAutoFocus={index === autoFocusIndex} />
         </ItemCard>

@@ -23,6 +23,12 @@ import { useSheet } from '../../ui/useSheet.ts';
 /** Extends the footer's line of text to a full touch target. */
 const LINE_PADDING = (sizes.touchTarget - typography.label.lineHeight) / 2;
 
+const EMPTY_STATE = (
+  <Text variant="caption" color="textSecondary">
+    No tips right now
+  </Text>
+);
+
 function TipRow({ tip, onFix }: { tip: Tip; onFix: () => void }): ReactNode {
   return (
     <View style={styles.row}>
@@ -38,8 +44,14 @@ function TipRow({ tip, onFix }: { tip: Tip; onFix: () => void }): ReactNode {
   );
 }
 
+interface LiveTipsProps {
+  draftId: string;
+  /** False if the footer has another message for this line. */
+  shouldShowEmptyState: boolean;
+}
+
 /** The footer's line with the first tip, and the sheet that lists all of them. */
-export function LiveTips({ draftId }: { draftId: string }): ReactNode {
+export function LiveTips({ draftId, shouldShowEmptyState }: LiveTipsProps): ReactNode {
   const { store } = useAccount();
   const sheet = useSheet();
   // Deferred, so that the typed character is displayed before the rules run.
@@ -68,6 +80,7 @@ export function LiveTips({ draftId }: { draftId: string }): ReactNode {
           </Text>
         </Touchable>
       )}
+      {!firstTip && shouldShowEmptyState && EMPTY_STATE}
 
       <Sheet state={sheet} title="Before you post">
         {firstTip ? (
@@ -81,7 +94,7 @@ export function LiveTips({ draftId }: { draftId: string }): ReactNode {
             ))}
           </RowGroup>
         ) : (
-          <Text color="textSecondary">No tips right now.</Text>
+          EMPTY_STATE
         )}
       </Sheet>
     </>

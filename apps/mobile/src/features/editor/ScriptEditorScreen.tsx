@@ -1,35 +1,31 @@
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { Divider } from '../../ui/Card.tsx';
-import type { TextInputHandle } from '../../ui/TextInput.tsx';
 
-import { DraftInput } from './DraftInput.tsx';
+import { HeadingAndText } from './HeadingAndText.tsx';
 import { type ItemFieldsProps, ItemListEditor } from './ItemListEditor.tsx';
 import { SECTION_LIST } from './itemLists.ts';
 import { SectionDuration } from './SectionDuration.tsx';
 
 function SectionFields({ draftId, index, shouldAutoFocus }: ItemFieldsProps): ReactNode {
-  const textRef = useRef<TextInputHandle>(null);
-
   return (
     <>
-      <DraftInput
-        draftId={draftId}
-        address={{ field: 'script', index, part: 'label' }}
-        label={`Section ${index + 1} name`}
-        placeholder="Name this part"
-        variant="subheading"
-        nextInputRef={textRef}
-      />
-      <DraftInput
-        ref={textRef}
-        draftId={draftId}
-        address={{ field: 'script', index, part: 'text' }}
-        label={`Section ${index + 1} text`}
-        placeholder="What do you say on camera?"
-        autoFocus={shouldAutoFocus}
+      <HeadingAndText
+        heading={{
+          draftId,
+          address: { field: 'script', index, part: 'label' },
+          label: `Section ${index + 1} name`,
+          placeholder: 'Name this part',
+        }}
+        text={{
+          draftId,
+          address: { field: 'script', index, part: 'text' },
+          label: `Section ${index + 1} text`,
+          placeholder: 'What do you say on camera?',
+          autoFocus: shouldAutoFocus,
+        }}
       />
       <Divider />
       <SectionDuration draftId={draftId} index={index} />

@@ -2,7 +2,7 @@ import { MAX_SECTION_SECONDS } from '@creator-planner/core/records/draft';
 import { getSpokenSeconds } from '@creator-planner/core/script/scriptTiming';
 import { formatNumber } from '@creator-planner/core/text/numberText';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useRecordLock } from '../../data/useRecordLock.ts';
 import { Text } from '../../ui/Text.tsx';
@@ -13,11 +13,13 @@ import { radii, sizes, spacing } from '../../ui/tokens.ts';
 
 import { useDraftValue, useUpdateDraft } from './useDraftValue.ts';
 
+const INPUT_WIDTH = 60;
 const INVALID_SECONDS_MESSAGE = `Enter whole seconds, up to ${formatNumber(MAX_SECTION_SECONDS)}.`;
 
 /** A section's seconds, beside the time that its text takes to say. An empty input stores 0. */
 export function SectionDuration({ draftId, index }: { draftId: string; index: number }): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const section = useDraftValue(draftId, (draft) => draft.script[index]);
   const updateDraft = useUpdateDraft(draftId);
   const lockHandlers = useRecordLock('drafts', draftId);
@@ -48,7 +50,7 @@ export function SectionDuration({ draftId, index }: { draftId: string; index: nu
         placeholder={String(spokenSeconds)}
         value={section.seconds === 0 ? '' : String(section.seconds)}
         onChangeText={changeSeconds}
-        style={styles.input}
+        style={[styles.input, { width: INPUT_WIDTH * fontScale }]}
         {...lockHandlers}
       />
       <Text aria-hidden variant="chip" style={styles.unit}>
@@ -72,7 +74,6 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: spacing.sm,
   },
   input: {
-    width: 60,
     minHeight: sizes.touchTarget,
     textAlign: 'center',
     borderRadius: radii.tile,

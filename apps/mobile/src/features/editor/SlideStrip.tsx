@@ -2,18 +2,20 @@ import { MAX_SLIDE_COUNT, type Slide } from '@creator-planner/core/records/draft
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { AddButton } from '../../ui/AddButton.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { Section, SectionAction } from '../../ui/SectionHeader.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { createStyles } from '../../ui/theme.ts';
-import { fonts, radii, spacing } from '../../ui/tokens.ts';
+import { fonts, radii, sizes, spacing } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 
 import { appendBlankItem, SLIDE_LIST } from './itemLists.ts';
 import { useDraftValue, useUpdateDraft } from './useDraftValue.ts';
+
+const TILE_WIDTH = 100;
 
 interface SlideTileProps {
   slide: Slide;
@@ -23,6 +25,7 @@ interface SlideTileProps {
 
 function SlideTile({ slide, index, onPress }: SlideTileProps): ReactNode {
   const styles = useStyles();
+  const width = TILE_WIDTH * useWindowDimensions().fontScale;
   const isCover = index === 0;
   const text = slide.heading.trim() || slide.text.trim() || 'Empty slide';
 
@@ -30,7 +33,7 @@ function SlideTile({ slide, index, onPress }: SlideTileProps): ReactNode {
     <Touchable
       aria-label={`Slide ${index + 1}, ${text}`}
       onPress={onPress}
-      style={[styles.tile, isCover ? styles.coverTile : styles.slideTile]}
+      style={[styles.tile, isCover ? styles.coverTile : styles.slideTile, { width }]}
     >
       <Text color={isCover ? 'accent' : 'onAccent'} numberOfLines={5} style={styles.tileText}>
         {text}
@@ -93,7 +96,6 @@ const useStyles = createStyles((colors) => ({
   scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
   tiles: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   tile: {
-    width: 100,
     minHeight: 125,
     justifyContent: 'flex-end',
     padding: 10,
@@ -101,6 +103,11 @@ const useStyles = createStyles((colors) => ({
   },
   coverTile: { backgroundColor: colors.surfaceEmphasis },
   slideTile: { backgroundColor: colors.accent },
-  addTile: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.surfaceMuted },
+  addTile: {
+    width: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.surfaceMuted,
+  },
   tileText: { fontFamily: fonts.display, fontSize: 15, lineHeight: 18, letterSpacing: -0.2 },
 }));

@@ -25,7 +25,7 @@ textarea {
 }
 
 /* The native stack's header insets its items. */
-div:has(> div > [style*='max-width'] > [role='heading']) {
+div:has(> div > [style*='max-width'] > h1) {
   padding-inline: 16px;
 }
 

@@ -3,14 +3,26 @@ import { expect } from '@playwright/test';
 import { test } from '../support/browser/fixtures.ts';
 import { buildTrend, buildWatchItem } from '../support/builders.ts';
 
-async function dragFrom(locator, { deltaX, deltaY }) {
-  await locator.hover();
-  const { x, y, width, height } = await locator.boundingBox();
-  const { mouse } = locator.page();
+const DRAG_STEP_COUNT = 12;
 
-  await mouse.down();
-  await mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 12 });
-  await mouse.up();
+test.use({ hasTouch: true });
+
+/** Drags with a finger, from the centre of `locator`. */
+async function dragFrom(locator, { deltaX, deltaY }) {
+  await locator.tap({ trial: true });
+  const { x, y, width, height } = await locator.boundingBox();
+  const session = await locator.page().context().newCDPSession(locator.page());
+
+  for (let step = 0; step <= DRAG_STEP_COUNT; step += 1) {
+    const progress = step / DRAG_STEP_COUNT;
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [
+        { x: x + width / 2 + deltaX * progress, y: y + height / 2 + deltaY * progress },
+      ],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 async function openWatchlist(app) {

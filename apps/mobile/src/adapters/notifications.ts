@@ -13,6 +13,12 @@ async function createAndroidChannel(): Promise<void> {
   });
 }
 
+// On Android 13+, `granted` reflects only the runtime permission, while `status` also reflects
+// the app's notification switch in system settings.
+function isGranted({ status }: ExpoNotifications.NotificationPermissionsStatus): boolean {
+  return status === ExpoNotifications.PermissionStatus.GRANTED;
+}
+
 function subscribeToTaps(listener: (draftId: string) => void): () => void {
   function handleResponse(response: ExpoNotifications.NotificationResponse | null): void {
     const draftId = response?.notification.request.content.data?.draftId;
@@ -41,14 +47,13 @@ export function createNotifications(): Notifications {
   });
 
   return {
-    hasPermission: async () => (await ExpoNotifications.getPermissionsAsync()).granted,
+    hasPermission: async () => isGranted(await ExpoNotifications.getPermissionsAsync()),
     async requestPermission() {
       // Android 13 shows its prompt only after a channel exists.
       await createAndroidChannel();
-      return (await ExpoNotifications.requestPermissionsAsync()).granted;
+      return isGranted(await ExpoNotifications.requestPermissionsAsync());
     },
     canScheduleExactly: async () =>
-      Platform.OS !== 'android' ||
       (await ExpoNotifications.getExactAlarmPermissionsAsync()).granted,
     async openExactAlarmSettings() {
       await ExpoNotifications.requestExactAlarmPermissionsAsync();

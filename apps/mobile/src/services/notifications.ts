@@ -14,6 +14,7 @@ export interface Notifications {
   canScheduleExactly(): Promise<boolean>;
   openExactAlarmSettings(): Promise<void>;
   listScheduledIds(): Promise<string[]>;
+  /** Replaces a scheduled notification with the same `id`. On iOS a past `timeMs` rejects. */
   scheduleNotification(notification: LocalNotification): Promise<void>;
   cancelNotification(id: string): Promise<void>;
   /** Cancels the scheduled notifications and removes the delivered ones. */

@@ -4,7 +4,7 @@ import { compareStrings } from '../records/recordFields.ts';
 import type { SlotTime } from '../records/slot.ts';
 import { getIsoDate } from '../time/calendar.ts';
 
-const REMINDER_LEAD_MINUTES = 30;
+export const REMINDER_LEAD_MINUTES = 30;
 
 /** The wall-clock date and time of `dateTime` in its own time zone. */
 export function getSlotTime(dateTime: DateTime): SlotTime {

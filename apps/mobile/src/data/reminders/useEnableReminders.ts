@@ -4,17 +4,18 @@ import { useServices } from '../../services/ServicesContext.ts';
 import { showToast } from '../../ui/toast.ts';
 import { useAccount } from '../account/AccountContext.ts';
 
+import { NOTIFICATION_PERMISSION, showPermissionHint } from './notificationPermission.ts';
+
 /** Returns a function that asks for permission, turns reminders on, and reports whether it could. */
 export function useEnableReminders(): () => Promise<boolean> {
   const { notifications, sharing } = useServices();
-  const { store } = useAccount();
+  const { store, localStore } = useAccount();
 
   return async () => {
-    if (!(await notifications.requestPermission())) {
-      showToast({
-        message: 'Allow notifications in system settings to get reminders.',
-        action: { label: 'Settings', onPress: () => void sharing.openSystemSettings() },
-      });
+    const isGranted = await notifications.requestPermission();
+    localStore.setValue(NOTIFICATION_PERMISSION, isGranted ? 'granted' : 'denied');
+    if (!isGranted) {
+      showPermissionHint(sharing);
       return false;
     }
 

@@ -28,12 +28,11 @@ export function suggestSlotTime(slots: readonly SlotTime[], now: DateTime): Slot
   return { date, time };
 }
 
-/** The most frequent usual time that is free and in the future on `date`, or else the most frequent. */
-export function suggestTimeOnDate(slots: readonly SlotTime[], date: string, now: DateTime): string {
-  const usualTimes = getUsualTimes(slots);
+/** The `times` that are neither past nor occupied by one of `slots` on `date`. */
+export function filterFreeTimes(
+  times: readonly string[],
+  { date, slots, now }: { date: string; slots: readonly SlotTime[]; now: DateTime },
+): string[] {
   const occupiedTimes = slots.filter((slot) => slot.date === date).map((slot) => slot.time);
-  const freeTime = usualTimes.find(
-    (time) => !occupiedTimes.includes(time) && !isInPast({ date, time }, now),
-  );
-  return freeTime ?? usualTimes[0] ?? DEFAULT_TIMES[0];
+  return times.filter((time) => !occupiedTimes.includes(time) && !isInPast({ date, time }, now));
 }

@@ -1,5 +1,5 @@
 import { getWeekDates } from '@creator-planner/core/time/calendar';
-import { formatDate } from '@creator-planner/core/time/dateText';
+import { formatDate, formatLongDate } from '@creator-planner/core/time/dateText';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -38,7 +38,7 @@ export function DayPicker({
           <Touchable
             key={date}
             role="radio"
-            aria-label={formatDate(date, 'cccc d LLLL')}
+            aria-label={formatLongDate(date)}
             aria-checked={isSelected}
             accessibilityHint={occupiedDates.has(date) ? 'Already has a post' : undefined}
             onPress={() => onChange(date)}

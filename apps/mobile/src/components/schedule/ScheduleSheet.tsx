@@ -1,4 +1,5 @@
-import { suggestSlotTime } from '@creator-planner/core/planner/usualTimes';
+import { getInitialSlotTime } from '@creator-planner/core/planner/initialSlotTime';
+import { isInPast } from '@creator-planner/core/planner/slotTime';
 import type { Draft } from '@creator-planner/core/records/draft';
 import type { SlotTime } from '@creator-planner/core/records/slot';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -7,15 +8,16 @@ import { type ReactNode, useState } from 'react';
 import { useAccount } from '../../data/account/AccountContext.ts';
 import type { LocalValue } from '../../data/account/LocalStore.ts';
 import { scheduleDraft } from '../../data/drafts/draftActions.ts';
+import { useScheduledPosts } from '../../data/drafts/useScheduledPosts.ts';
 import { useEnableReminders } from '../../data/reminders/useEnableReminders.ts';
 import { useNow } from '../../data/useNow.ts';
 import { useProfile } from '../../data/useProfile.ts';
-import { useRecord, useRecords } from '../../data/useRecords.ts';
+import { useRecord } from '../../data/useRecords.ts';
 import { useTimeFormat } from '../../data/useTimeFormat.ts';
 import { useServices } from '../../services/ServicesContext.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Note } from '../../ui/Note.tsx';
-import { Sheet } from '../../ui/Sheet.tsx';
+import { Sheet, SheetHeader } from '../../ui/Sheet.tsx';
 import { showToast } from '../../ui/toast.ts';
 import type { SheetController } from '../../ui/useSheet.ts';
 
@@ -25,7 +27,7 @@ import { SlotTimePicker } from './SlotTimePicker.tsx';
 
 export interface ScheduleRequest {
   draftId: string;
-  /** The day to preselect. The default is the draft's slot, or the next free day. */
+  /** The day to preselect. The default is the draft's slot, unless overdue, or the next free day. */
   date?: string;
 }
 
@@ -48,31 +50,34 @@ function ScheduleForm({
   const { store, localStore } = useAccount();
   const { diagnostics, haptics } = useServices();
   const { remindersOn } = useProfile();
-  const slots = useRecords('slots');
+  const posts = useScheduledPosts();
   const now = useNow();
   const { formatSlotTime } = useTimeFormat();
   const enableReminders = useEnableReminders();
 
-  const [slotTime, setSlotTime] = useState<SlotTime>(() => {
-    const { date, time } = store.getRecord('slots', draft.id) ?? suggestSlotTime(slots, now);
-    return { date: state.value?.date ?? date, time };
-  });
+  const [slotTime, setSlotTime] = useState(() =>
+    getInitialSlotTime({ draftId: draft.id, date: state.value?.date }, posts, now),
+  );
   const blockerText = describeScheduleBlocker(draft);
+
+  function showConfirmation(): void {
+    const message = `Scheduled for ${formatSlotTime(slotTime)}`;
+    if (remindersOn || isInPast(slotTime, now) || localStore.getValue(HAS_OFFERED_REMINDERS)) {
+      showToast({ message });
+      return;
+    }
+
+    localStore.setValue(HAS_OFFERED_REMINDERS, true);
+    showToast({ message, action: { label: 'Remind me', onPress: () => void enableReminders() } });
+  }
 
   function confirmSchedule(): void {
     scheduleDraft(store, draft.id, slotTime);
     haptics.playFeedback('success');
     diagnostics.logEvent({ name: 'post_scheduled', platform: draft.platform });
 
-    const shouldOfferReminders = !remindersOn && !localStore.getValue(HAS_OFFERED_REMINDERS);
-    const reminderOffer = { label: 'Remind me', onPress: () => void enableReminders() };
-    localStore.setValue(HAS_OFFERED_REMINDERS, true);
-
     state.close(() => {
-      showToast({
-        message: `Scheduled for ${formatSlotTime(slotTime)}`,
-        action: shouldOfferReminders ? reminderOffer : undefined,
-      });
+      showConfirmation();
       onScheduled?.(slotTime);
     });
   }
@@ -100,5 +105,13 @@ export function ScheduleSheet(props: ScheduleSheetProps): ReactNode {
   // A closed sheet does not subscribe to the draft, so typing does not re-render it.
   const draft = useRecord('drafts', phase === 'closed' ? null : value?.draftId);
 
-  return <Sheet state={props.state}>{draft && <ScheduleForm {...props} draft={draft} />}</Sheet>;
+  return (
+    <Sheet state={props.state}>
+      {draft ? (
+        <ScheduleForm {...props} draft={draft} />
+      ) : (
+        <SheetHeader title="This draft was deleted" />
+      )}
+    </Sheet>
+  );
 }

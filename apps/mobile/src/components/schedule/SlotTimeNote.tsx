@@ -1,4 +1,4 @@
-import { getReminderInstant, getSlotTime, isInPast } from '@creator-planner/core/planner/slotTime';
+import { isInPast } from '@creator-planner/core/planner/slotTime';
 import type { SlotTime } from '@creator-planner/core/records/slot';
 import { formatTimeZone } from '@creator-planner/core/time/dateText';
 import Bell from 'lucide-react-native/icons/bell';
@@ -6,16 +6,16 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactNode } from 'react';
 
+import { useReminderTimeText } from '../../data/reminders/useReminderTimeText.ts';
 import { useNow } from '../../data/useNow.ts';
 import { useProfile } from '../../data/useProfile.ts';
-import { useTimeFormat } from '../../data/useTimeFormat.ts';
 import { Note } from '../../ui/Note.tsx';
 
 /** Says what scheduling at `slotTime` will do. */
 export function SlotTimeNote({ slotTime }: { slotTime: SlotTime }): ReactNode {
-  const { remindersOn, timezone } = useProfile();
+  const { timezone } = useProfile();
   const now = useNow();
-  const { formatTime } = useTimeFormat();
+  const reminderTimeText = useReminderTimeText(slotTime);
 
   if (isInPast(slotTime, now)) {
     return (
@@ -24,9 +24,7 @@ export function SlotTimeNote({ slotTime }: { slotTime: SlotTime }): ReactNode {
   }
 
   const zoneText = `${formatTimeZone(timezone)} time`;
-  const reminderInstant = getReminderInstant(slotTime, timezone);
-  if (!remindersOn || reminderInstant <= now) return <Note icon={Globe} text={zoneText} />;
+  if (!reminderTimeText) return <Note icon={Globe} text={zoneText} />;
 
-  const reminderTime = formatTime(getSlotTime(reminderInstant).time);
-  return <Note icon={Bell} text={`We’ll remind you at ${reminderTime}, ${zoneText}`} />;
+  return <Note icon={Bell} text={`We’ll remind you at ${reminderTimeText}, ${zoneText}`} />;
 }

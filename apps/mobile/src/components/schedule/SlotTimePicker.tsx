@@ -2,24 +2,22 @@ import { getUsualTimes } from '@creator-planner/core/planner/usualTimes';
 import type { SlotTime } from '@creator-planner/core/records/slot';
 import { addDays, getIsoDate, getWeekStart } from '@creator-planner/core/time/calendar';
 import { formatWeekRange } from '@creator-planner/core/time/dateText';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { useScheduledPosts } from '../../data/drafts/useScheduledPosts.ts';
 import { useNow } from '../../data/useNow.ts';
-import { useRecords } from '../../data/useRecords.ts';
 import { useTimeFormat } from '../../data/useTimeFormat.ts';
 import { useServices } from '../../services/ServicesContext.ts';
 import { Chip, ChipGroup } from '../../ui/Chip.tsx';
-import { IconButton } from '../../ui/IconButton.tsx';
 import { Section } from '../../ui/SectionHeader.tsx';
 import { SheetHeader } from '../../ui/Sheet.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/tokens.ts';
 
 import { DayPicker } from './DayPicker.tsx';
+import { PeriodSwitcher } from './PeriodSwitcher.tsx';
 
 interface SlotTimePickerProps {
   title: string;
@@ -34,31 +32,23 @@ export function SlotTimePicker({
   onChange,
 }: SlotTimePickerProps): ReactNode {
   const { TimePicker } = useServices();
-  const slots = useRecords('slots');
+  const posts = useScheduledPosts();
   const now = useNow();
   const { formatTime } = useTimeFormat();
   const [isTimePickerOpen, setIsTimePickerOpen] = useState(false);
 
-  const timeOptions = Array.from(new Set([...getUsualTimes(slots), time])).sort();
+  const timeOptions = Array.from(new Set([...getUsualTimes(posts), time])).sort();
 
   const weekSwitcher = (
-    <View style={styles.weekSwitcher}>
-      <IconButton
-        icon={ChevronLeft}
-        label="Previous week"
-        variant="plain"
-        onPress={() => onChange({ date: addDays(date, -7), time })}
-      />
+    <PeriodSwitcher
+      unit="week"
+      onStep={(offset) => onChange({ date: addDays(date, 7 * offset), time })}
+      style={styles.weekSwitcher}
+    >
       <Text variant="label" color="textSecondary">
         {formatWeekRange(getWeekStart(date))}
       </Text>
-      <IconButton
-        icon={ChevronRight}
-        label="Next week"
-        variant="plain"
-        onPress={() => onChange({ date: addDays(date, 7), time })}
-      />
-    </View>
+    </PeriodSwitcher>
   );
 
   return (
@@ -67,11 +57,11 @@ export function SlotTimePicker({
       <DayPicker
         selectedDate={date}
         today={getIsoDate(now)}
-        occupiedDates={new Set(slots.map((slot) => slot.date))}
+        occupiedDates={new Set(posts.map((post) => post.date))}
         onChange={(nextDate) => onChange({ date: nextDate, time })}
       />
 
-      <Section title={slots.length > 0 ? 'Your usual times' : 'Time'}>
+      <Section title={posts.length > 0 ? 'Your usual times' : 'Time'}>
         <ChipGroup>
           {timeOptions.map((option) => (
             <Chip
@@ -103,5 +93,5 @@ export function SlotTimePicker({
 }
 
 const styles = StyleSheet.create({
-  weekSwitcher: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
+  weekSwitcher: { marginRight: -spacing.md },
 });

@@ -1,3 +1,102 @@
-export function FillWeekScreen(): null {
-  return null;
+import { formatCount } from '@creator-planner/core/text/numberText';
+import { addDays } from '@creator-planner/core/time/calendar';
+import { formatWeekRange } from '@creator-planner/core/time/dateText';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import type { ReactNode } from 'react';
+
+import { OfflineBanner } from '../../components/OfflineBanner.tsx';
+import { useProfile } from '../../data/useProfile.ts';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { PageTitle } from '../../ui/PageTitle.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { useSheet } from '../../ui/useSheet.ts';
+
+import { AdjustTimeSheet } from './AdjustTimeSheet.tsx';
+import { ProposalCard } from './ProposalCard.tsx';
+import { ProposalFooter } from './ProposalFooter.tsx';
+import { ReminderOffer } from './ReminderOffer.tsx';
+import { type ProposalItem, useWeekProposal } from './useWeekProposal.ts';
+import { WritingSuggestions } from './WritingSuggestions.tsx';
+
+export function FillWeekScreen({ route, navigation }: ScreenProps<'FillWeek'>): ReactNode {
+  const { weekStart } = route.params;
+  const { weeklyTarget } = useProfile();
+  const { postCount, vacancyCount, items, adjustItem } = useWeekProposal(weekStart);
+  const timeSheet = useSheet<ProposalItem>();
+
+  const header = (
+    <ScreenHeader title="Fill my week" subtitle={formatWeekRange(weekStart, 'LLLL')} />
+  );
+
+  if (vacancyCount === 0) {
+    return (
+      <Screen>
+        {header}
+        <EmptyState
+          icon={CalendarCheck}
+          title={postCount >= weeklyTarget ? 'This week is planned' : 'This week is nearly over'}
+          message="Get a head start on the next one."
+          action={{
+            label: 'Fill next week',
+            onPress: () => navigation.setParams({ weekStart: addDays(weekStart, 7) }),
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  if (items.length === 0) {
+    return (
+      <Screen>
+        {header}
+        <OfflineBanner />
+        <PageTitle title={`${formatCount(vacancyCount, 'post')} to write`}>
+          No draft is ready to schedule yet. Here’s where to start.
+        </PageTitle>
+        <WritingSuggestions writeLabel="Write a new post" />
+      </Screen>
+    );
+  }
+
+  const shortageCount = vacancyCount - items.length;
+  const footer = (
+    <ProposalFooter
+      posts={items.filter((item) => item.isIncluded)}
+      weekStart={weekStart}
+      existingPostCount={postCount}
+      onScheduled={() =>
+        navigation.popTo('Tabs', { screen: 'Planner', params: { date: weekStart } })
+      }
+    />
+  );
+
+  return (
+    <Screen footer={footer}>
+      {header}
+      <OfflineBanner />
+      <PageTitle title="Here’s a plan">
+        Your best drafts, spread over the week at your usual times. Tap a time to change it.
+      </PageTitle>
+
+      {items.map((item) => (
+        <ProposalCard
+          key={item.draft.id}
+          item={item}
+          onToggle={() => adjustItem(item.draft.id, { isIncluded: !item.isIncluded })}
+          onChangeTime={() => timeSheet.open(item)}
+        />
+      ))}
+      <ReminderOffer />
+      {shortageCount > 0 && (
+        <WritingSuggestions writeLabel={`Write ${shortageCount} more to fill the week`} />
+      )}
+
+      <AdjustTimeSheet
+        state={timeSheet}
+        onConfirm={(draftId, slotTime) => adjustItem(draftId, { slotTime, isIncluded: true })}
+      />
+    </Screen>
+  );
 }

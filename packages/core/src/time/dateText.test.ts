@@ -1,7 +1,13 @@
 import { DateTime } from 'luxon';
 import { expect, test } from 'vitest';
 
-import { formatAge, formatClockTime, formatDay, formatWeekRange } from './dateText.ts';
+import {
+  formatAge,
+  formatClockTime,
+  formatDay,
+  formatRelativeWeek,
+  formatWeekRange,
+} from './dateText.ts';
 
 test.each([
   ['00:05', '12:05 AM'],
@@ -31,4 +37,14 @@ test.each([
   ['2027-01-04T08:00:00Z', '4 Jan'],
 ])('at 10:00 on 12 January the age of %s reads %s', (timestamp, expected) => {
   expect(formatAge(timestamp, DateTime.utc(2027, 1, 12, 10))).toBe(expected);
+});
+
+test.each([
+  ['2027-01-17', 'This week'],
+  ['2027-01-18', 'Next week'],
+  ['2027-01-10', 'Last week'],
+  ['2027-02-01', 'In 3 weeks'],
+  ['2026-12-31', '2 weeks ago'],
+])('on 12 January 2027 the week of %s reads %s', (date, expected) => {
+  expect(formatRelativeWeek(date, '2027-01-12')).toBe(expected);
 });

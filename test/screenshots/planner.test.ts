@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { getCenter, startDrag } from '../support/browser/dragPost.ts';
 import { test } from '../support/browser/screenshotFixtures.ts';
 import { buildSlot } from '../support/builders.ts';
@@ -38,7 +40,7 @@ test('planner drag', async ({ app, page, captureState }) => {
 
   await startDrag(page, 'One mat, five moves');
   const { x, y } = await getCenter(app.findControl('button', 'Add a post on Tuesday 12 January'));
-  await page.mouse.move(x, y + 22, { steps: 8 });
+  await page.mouse.move(x, y + 27, { steps: 8 });
   await captureState('planner-dragging');
 });
 
@@ -49,6 +51,8 @@ test('schedule sheet', async ({ app, captureState }) => {
   await app.pressButton(/The towel workout/);
   await captureState('schedule');
 
+  // The sheet slides back into position after each resize, and an early click scrolls the page.
+  await expect(app.findControl('button', /^Schedule for/)).toBeInViewport({ ratio: 1 });
   await app.pressControl('radio', 'Monday 11 January');
   await app.pressButton('Other');
   await captureState('schedule-past-other-time');

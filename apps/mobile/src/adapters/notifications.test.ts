@@ -7,7 +7,10 @@ import { createNotifications } from './notifications.ts';
 // mock on each call, so they are cached here to give the tests the instances that the library has.
 jest.mock('expo', () => {
   const expo = jest.requireActual('expo');
-  const modules = {};
+  const modules = {
+    ExpoNotificationChannelManager: { setNotificationChannelAsync: jest.fn() },
+    ExpoNotificationChannelGroupManager: {},
+  };
   return {
     ...expo,
     isRunningInExpoGo: () => false,

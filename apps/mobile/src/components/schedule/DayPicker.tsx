@@ -49,7 +49,7 @@ export function DayPicker({
             >
               <Text
                 variant="badge"
-                color={isSelected ? color : 'textSecondary'}
+                color={isSelected || date === today ? color : 'textSecondary'}
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
               >
                 {formatDate(date, 'ccc')}

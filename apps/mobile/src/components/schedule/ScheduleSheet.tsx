@@ -4,6 +4,7 @@ import type { Draft } from '@creator-planner/core/records/draft';
 import type { SlotTime } from '@creator-planner/core/records/slot';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useAccount } from '../../data/account/AccountContext.ts';
 import type { LocalValue } from '../../data/account/LocalStore.ts';
@@ -19,6 +20,7 @@ import { Button } from '../../ui/Button.tsx';
 import { Note } from '../../ui/Note.tsx';
 import { Sheet, SheetHeader } from '../../ui/Sheet.tsx';
 import { showToast } from '../../ui/toast.ts';
+import { spacing } from '../../ui/tokens.ts';
 import type { SheetController } from '../../ui/useSheet.ts';
 
 import { describeScheduleBlocker } from './describeScheduleBlocker.ts';
@@ -94,6 +96,7 @@ function ScheduleForm({
         label={`Schedule for ${formatSlotTime(slotTime)}`}
         disabled={blockerText !== null}
         onPress={confirmSchedule}
+        style={styles.confirmButton}
       />
     </>
   );
@@ -115,3 +118,7 @@ export function ScheduleSheet(props: ScheduleSheetProps): ReactNode {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  confirmButton: { marginTop: spacing.xs },
+});

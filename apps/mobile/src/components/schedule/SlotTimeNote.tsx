@@ -18,9 +18,7 @@ export function SlotTimeNote({ slotTime }: { slotTime: SlotTime }): ReactNode {
   const reminderTimeText = useReminderTimeText(slotTime);
 
   if (isInPast(slotTime, now)) {
-    return (
-      <Note icon={CalendarCheck} text="This time has passed. Use it to log a post you’ve made." />
-    );
+    return <Note icon={CalendarCheck} text="In the past. Use it to log a post you’ve made." />;
   }
 
   const zoneText = `${formatTimeZone(timezone)} time`;

@@ -3,6 +3,7 @@ import { isInPast } from '@creator-planner/core/planner/slotTime';
 import type { SlotTime } from '@creator-planner/core/records/slot';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { SlotTimeNote } from '../../components/schedule/SlotTimeNote.tsx';
 import { SlotTimePicker } from '../../components/schedule/SlotTimePicker.tsx';
@@ -11,6 +12,7 @@ import { useTimeFormat } from '../../data/useTimeFormat.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Note } from '../../ui/Note.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
+import { spacing } from '../../ui/tokens.ts';
 import type { SheetController } from '../../ui/useSheet.ts';
 
 import type { ProposalItem } from './useWeekProposal.ts';
@@ -46,6 +48,7 @@ function AdjustTimeForm({
         label={`Use ${formatSlotTime(slotTime)}`}
         disabled={hasPassed}
         onPress={confirmTime}
+        style={styles.confirmButton}
       />
     </>
   );
@@ -55,3 +58,7 @@ export function AdjustTimeSheet(props: AdjustTimeSheetProps): ReactNode {
   const post = props.state.value;
   return <Sheet state={props.state}>{post && <AdjustTimeForm {...props} post={post} />}</Sheet>;
 }
+
+const styles = StyleSheet.create({
+  confirmButton: { marginTop: spacing.xs },
+});

@@ -7,6 +7,8 @@ import type { ReactNode } from 'react';
 import { OfflineBanner } from '../../components/OfflineBanner.tsx';
 import { useProfile } from '../../data/useProfile.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
+import { AddButton } from '../../ui/AddButton.tsx';
+import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { PageTitle } from '../../ui/PageTitle.tsx';
 import { Screen } from '../../ui/Screen.tsx';
@@ -25,6 +27,10 @@ export function FillWeekScreen({ route, navigation }: ScreenProps<'FillWeek'>): 
   const { weeklyTarget } = useProfile();
   const { postCount, vacancyCount, items, adjustItem } = useWeekProposal(weekStart);
   const timeSheet = useSheet<ProposalItem>();
+
+  function openPostBuilder(): void {
+    navigation.navigate('PostBuilder');
+  }
 
   const header = (
     <ScreenHeader title="Fill my week" subtitle={formatWeekRange(weekStart, 'LLLL')} />
@@ -49,13 +55,13 @@ export function FillWeekScreen({ route, navigation }: ScreenProps<'FillWeek'>): 
 
   if (items.length === 0) {
     return (
-      <Screen>
+      <Screen footer={<Button label="Write a new post" onPress={openPostBuilder} />}>
         {header}
         <OfflineBanner />
         <PageTitle title={`${formatCount(vacancyCount, 'post')} to write`}>
-          No draft is ready to schedule yet. Here’s where to start.
+          No draft is ready to schedule yet. Write one, and we’ll find it a day.
         </PageTitle>
-        <WritingSuggestions writeLabel="Write a new post" />
+        <WritingSuggestions />
       </Screen>
     );
   }
@@ -90,7 +96,13 @@ export function FillWeekScreen({ route, navigation }: ScreenProps<'FillWeek'>): 
       ))}
       <ReminderOffer />
       {shortageCount > 0 && (
-        <WritingSuggestions writeLabel={`Write ${shortageCount} more to fill the week`} />
+        <>
+          <AddButton
+            label={`Write ${shortageCount} more to fill the week`}
+            onPress={openPostBuilder}
+          />
+          <WritingSuggestions />
+        </>
       )}
 
       <AdjustTimeSheet

@@ -9,7 +9,6 @@ import type { ReactNode } from 'react';
 
 import { useTrendFeed } from '../../data/trends/useTrendFeed.ts';
 import { useRecords } from '../../data/useRecords.ts';
-import { AddButton } from '../../ui/AddButton.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { ListRow, RowGroup } from '../../ui/ListRow.tsx';
 import { PlatformRow } from '../../ui/PlatformRow.tsx';
@@ -35,17 +34,15 @@ function WaitingIdeas(): ReactNode {
   if (ideas.length === 0) return null;
 
   return (
-    <Section title="Ideas waiting">
+    <Section title="Waiting in your Pipeline">
       <RowGroup>
         {ideas.map((idea) => (
           <ListRow
             key={idea.id}
             icon={Lightbulb}
             label={idea.title ?? idea.rawText}
-            description={
-              idea.stage === 'structured' ? 'Outlined, one step from a draft' : 'Raw note'
-            }
-            onPress={() => navigation.navigate('IdeaEditor', { ideaId: idea.id })}
+            description={idea.stage === 'structured' ? 'Structured · ready to draft' : 'Raw'}
+            onPress={() => navigation.navigate('Pipeline')}
           />
         ))}
       </RowGroup>
@@ -82,12 +79,9 @@ function TopTrends(): ReactNode {
 }
 
 /** Starting points for the posts that the week has no drafts for. */
-export function WritingSuggestions({ writeLabel }: { writeLabel: string }): ReactNode {
-  const navigation = useNavigation();
-
+export function WritingSuggestions(): ReactNode {
   return (
     <>
-      <AddButton label={writeLabel} onPress={() => navigation.navigate('PostBuilder')} />
       <TopTrends />
       <WaitingIdeas />
     </>

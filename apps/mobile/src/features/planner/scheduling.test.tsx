@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import {
   enterText,
@@ -159,7 +159,8 @@ describe('Post now', () => {
     await openPostNow();
 
     await pressButton('Reschedule');
-    await pressButton('Next week');
+    const sheetHeader = screen.getByRole('heading', { name: 'Schedule' }).parent;
+    await fireEvent.press(within(sheetHeader).getByRole('button', { name: 'Next week' }));
     await pressControl('radio', 'Monday 18 January');
     await pressButton(/^Schedule for/);
 

@@ -58,7 +58,14 @@ export function CalendarCell({
 }
 
 const useStyles = createStyles((colors) => ({
-  cell: { alignItems: 'center', paddingVertical: spacing.sm, borderRadius: radii.field },
+  // The border separates adjacent backgrounds without narrowing the touch target.
+  cell: {
+    alignItems: 'center',
+    paddingVertical: 7,
+    borderRadius: radii.field,
+    borderWidth: 1,
+    borderColor: colors.surface,
+  },
   todayCell: { backgroundColor: colors.accentBackground },
   selectedCell: { backgroundColor: colors.accent },
   logos: { minHeight: spacing.lg, flexDirection: 'row', alignItems: 'center', gap: 1 },

@@ -15,6 +15,7 @@ import { useTimeFormat } from '../../../data/useTimeFormat.ts';
 import { Badge, BadgeRow } from '../../../ui/Badge.tsx';
 import { Button, ButtonRow } from '../../../ui/Button.tsx';
 import { Sheet, SheetHeader } from '../../../ui/Sheet.tsx';
+import { Text } from '../../../ui/Text.tsx';
 import type { SheetController } from '../../../ui/useSheet.ts';
 import { spacing } from '../../../ui/tokens.ts';
 import { LengthWarning } from '../LengthWarning.tsx';
@@ -46,13 +47,15 @@ function PostNowContent({
   return (
     <View style={styles.content}>
       <View style={styles.header}>
-        <SheetHeader title={getDraftTitle(post.draft)} />
         <BadgeRow>
           <Badge label={PLATFORM_NAMES[platform]} icon={platform} tint={platform} />
           <Badge label={formatSlotTime(post)} />
           {post.posted && <Badge label="Posted" icon={Check} tint="accent" />}
           {isOverdue(post, now) && <Badge label="Not posted yet" tint="warning" />}
         </BadgeRow>
+        <Text role="heading" variant="heading" numberOfLines={2}>
+          {getDraftTitle(post.draft)}
+        </Text>
       </View>
 
       <LengthWarning post={post} />
@@ -128,5 +131,5 @@ export function PostNowSheet({ state, posts, onReschedule }: PostNowSheetProps):
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  header: { gap: spacing.xs, marginBottom: spacing.xs },
+  header: { gap: spacing.sm },
 });

@@ -93,7 +93,7 @@ export function DayRow({
 }
 
 const useStyles = createStyles((colors) => ({
-  row: { flexDirection: 'row', paddingVertical: spacing.xs },
+  row: { flexDirection: 'row', paddingVertical: 6 },
   dateColumn: { width: DATE_COLUMN_WIDTH, alignItems: 'center', paddingRight: spacing.sm },
   dateLabel: {
     alignSelf: 'stretch',
@@ -104,8 +104,8 @@ const useStyles = createStyles((colors) => ({
   },
   todayLabel: { backgroundColor: colors.accent },
   addIcon: {
-    marginTop: -spacing.xs,
-    padding: 2,
+    marginTop: -3,
+    padding: 1,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,

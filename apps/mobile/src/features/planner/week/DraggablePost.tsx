@@ -1,5 +1,5 @@
 import type { ScheduledPost } from '@creator-planner/core/planner/scheduledPosts';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -16,11 +16,18 @@ interface DraggablePostProps {
 }
 
 const LONG_PRESS_DURATION_MS = 300;
+const MOVEMENT_THRESHOLD = 10;
 
 export function DraggablePost({ post, drag, children }: DraggablePostProps): ReactNode {
-  const { pointerY, pointerOffsetY, findDateAtPointer, setDraggedDraftId } = drag;
+  const { pointerY, pointerOffsetY, hasPointerMoved, findDateAtPointer, setDraggedDraftId } = drag;
   const { haptics } = useServices();
   const { moveToDate } = usePostActions(post);
+  const isDragged = drag.post === post;
+
+  // A change from another device can unmount this post, and the gesture then reports no end.
+  useEffect(() => {
+    if (isDragged) return () => setDraggedDraftId(null);
+  }, [isDragged, setDraggedDraftId]);
 
   function startDrag(): void {
     setDraggedDraftId(post.draft.id);
@@ -34,14 +41,17 @@ export function DraggablePost({ post, drag, children }: DraggablePostProps): Rea
 
   const gesture = usePanGesture({
     testID: `drag-${post.draft.id}`,
+    enabled: isDragged || !drag.post,
     activateAfterLongPress: LONG_PRESS_DURATION_MS,
     onActivate: (event) => {
       pointerY.set(event.absoluteY);
       pointerOffsetY.set(event.y);
+      hasPointerMoved.set(false);
       scheduleOnRN(startDrag);
     },
     onUpdate: (event) => {
       pointerY.set(event.absoluteY);
+      if (Math.abs(event.translationY) > MOVEMENT_THRESHOLD) hasPointerMoved.set(true);
     },
     onDeactivate: (event) => {
       scheduleOnRN(endDrag, event.canceled ? undefined : findDateAtPointer());
@@ -51,7 +61,7 @@ export function DraggablePost({ post, drag, children }: DraggablePostProps): Rea
   return (
     <GestureDetector gesture={gesture}>
       {/* A collapsable view would be recreated during the gesture, when its opacity changes. */}
-      <View collapsable={false} style={drag.post === post && styles.dragSource}>
+      <View collapsable={false} style={isDragged && styles.dragSource}>
         {children}
       </View>
     </GestureDetector>

@@ -68,6 +68,6 @@ export function WeekView({
 
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   header: { gap: spacing.md, paddingTop: spacing.xs },
 });

@@ -20,11 +20,17 @@ export interface EdgeScroll {
   handleScroll: ScrollHandlerProcessed;
 }
 
+interface EdgeScrollOptions {
+  isActive: boolean;
+  pointerY: SharedValue<number>;
+  /** Without it, a long press near an edge would scroll another day under the pointer. */
+  hasPointerMoved: SharedValue<boolean>;
+}
+
 /** While `isActive`, scrolls on each frame in which `pointerY` is near an edge of the viewport. */
 export function useEdgeScroll(
   layout: WeekLayout,
-  pointerY: SharedValue<number>,
-  isActive: boolean,
+  { isActive, pointerY, hasPointerMoved }: EdgeScrollOptions,
 ): EdgeScroll {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollOffset = useSharedValue(0);
@@ -33,7 +39,7 @@ export function useEdgeScroll(
   const frameCallback = useFrameCallback(({ timeSincePreviousFrame }) => {
     const distance = getEdgeScrollVelocity(layout, pointerY.get()) * (timeSincePreviousFrame ?? 0);
     const maxOffset = layout.contentHeight - layout.viewportHeight;
-    if (distance === 0 || maxOffset <= 0) return;
+    if (!hasPointerMoved.get() || distance === 0 || maxOffset <= 0) return;
 
     scrollOffset.set(clamp(scrollOffset.get() + distance, 0, maxOffset));
     scrollTo(scrollRef, 0, scrollOffset.get(), false);

@@ -18,6 +18,7 @@ export interface WeekDrag {
   pointerY: SharedValue<number>;
   /** The distance from the top of the dragged card to the pointer. */
   pointerOffsetY: SharedValue<number>;
+  hasPointerMoved: SharedValue<boolean>;
   /** A worklet. */
   findDateAtPointer: () => string | undefined;
   setDraggedDraftId: (draftId: string | null) => void;
@@ -33,12 +34,17 @@ export function useWeekDrag(
   const [hoveredDate, setHoveredDate] = useState<string>();
   const pointerY = useSharedValue(0);
   const pointerOffsetY = useSharedValue(0);
+  const hasPointerMoved = useSharedValue(false);
 
   const dates = days.map((day) => day.date);
   const post = days.flatMap((day) => day.posts).find(({ draft }) => draft.id === draggedDraftId);
   const isDragging = post !== undefined;
   const targetDate = isDragging && hoveredDate !== post.date ? hoveredDate : undefined;
-  const { scrollRef, scrollOffset, handleScroll } = useEdgeScroll(layout, pointerY, isDragging);
+  const { scrollRef, scrollOffset, handleScroll } = useEdgeScroll(layout, {
+    isActive: isDragging,
+    pointerY,
+    hasPointerMoved,
+  });
 
   function findDateAtPointer(): string | undefined {
     'worklet';
@@ -57,7 +63,15 @@ export function useWeekDrag(
   }, [haptics, targetDate]);
 
   return {
-    drag: { post, targetDate, pointerY, pointerOffsetY, findDateAtPointer, setDraggedDraftId },
+    drag: {
+      post,
+      targetDate,
+      pointerY,
+      pointerOffsetY,
+      hasPointerMoved,
+      findDateAtPointer,
+      setDraggedDraftId,
+    },
     scrollRef,
     handleScroll,
   };

@@ -35,11 +35,10 @@ test('a drag at the bottom edge scrolls to the end of the week', async ({ app, p
   await expect(app.findText('Move to Sunday')).toBeInViewport({ ratio: 1 });
 });
 
-test('a drag that is released in place does not open the post', async ({ app, page }) => {
+test('a long press that is released in place does not open the post', async ({ app, page }) => {
   await launchPlanner(app);
 
-  await startDrag(page, 'Desk resets');
-  await page.mouse.up();
+  await app.findText('Desk resets').click({ delay: 1_000 });
   await app.pressButton('Next week');
 
   await expect(page.getByRole('dialog')).toHaveCount(0);

@@ -27,22 +27,23 @@ function DraftList({ onSelectDraft, onWritePost }: DraftListProps): ReactNode {
   ];
   const writeAction = { label: 'Write a new post', onPress: onWritePost };
 
-  if (options.length === 0) {
-    return (
-      <EmptyState
-        icon={SquarePen}
-        title="No drafts to schedule"
-        message="Start with a topic and you’ll have one in a minute."
-        action={writeAction}
-      />
-    );
-  }
+  const emptyState = (
+    <EmptyState
+      icon={SquarePen}
+      title="No drafts to schedule"
+      message="Start with a topic and you’ll have one in a minute."
+      action={writeAction}
+    />
+  );
 
   return (
     <SheetList
       data={options}
       keyExtractor={({ draft }) => draft.id}
-      ListHeaderComponent={<AddButton {...writeAction} style={styles.writeButton} />}
+      ListEmptyComponent={emptyState}
+      ListHeaderComponent={
+        options.length > 0 ? <AddButton {...writeAction} style={styles.writeButton} /> : null
+      }
       renderItem={({ item, index }) => (
         <CardSegment {...getSegmentPosition(index, options.length)}>
           <DraftRow summary={item} onPress={() => onSelectDraft(item.draft.id)} />

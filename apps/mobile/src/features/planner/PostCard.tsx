@@ -26,6 +26,10 @@ const MOVE_ACTIONS = [
   { name: 'moveToNextDay', label: 'Move to the day after' },
 ];
 
+function suppressPress(): void {
+  // `Pressable` does not call `onPress` after it has called an `onLongPress` handler.
+}
+
 function useStatusText(post: ScheduledPost): string {
   const now = useNow();
   const timeText = useTimeFormat().formatTime(post.time);
@@ -36,13 +40,14 @@ function useStatusText(post: ScheduledPost): string {
   return reminderTimeText ? `${timeText} · Reminder at ${reminderTimeText}` : timeText;
 }
 
-export function PostCard({
-  post,
-  sheets,
-}: {
+interface PostCardProps {
   post: ScheduledPost;
   sheets: SheetOpeners;
-}): ReactNode {
+  /** A longer press does not open the post. Without it, a press of any duration does. */
+  maxPressDurationMs?: number;
+}
+
+export function PostCard({ post, sheets, maxPressDurationMs }: PostCardProps): ReactNode {
   const colors = useColors();
   const now = useNow();
   const statusText = useStatusText(post);
@@ -65,6 +70,8 @@ export function PostCard({
           accessibilityActions={MOVE_ACTIONS}
           onAccessibilityAction={handleAccessibilityAction}
           onPress={() => sheets.openPostNow(draft.id)}
+          delayLongPress={maxPressDurationMs}
+          onLongPress={maxPressDurationMs ? suppressPress : undefined}
           style={styles.summary}
         >
           <PostSummary draft={draft} statusText={statusText} />

@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
     paddingLeft: spacing.md,
-    paddingVertical: 10,
+    paddingVertical: spacing.md,
   },
   texts: { flex: 1 },
 });

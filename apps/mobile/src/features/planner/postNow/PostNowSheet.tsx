@@ -16,8 +16,8 @@ import { Badge, BadgeRow } from '../../../ui/Badge.tsx';
 import { Button, ButtonRow } from '../../../ui/Button.tsx';
 import { Sheet, SheetHeader } from '../../../ui/Sheet.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import type { SheetController } from '../../../ui/useSheet.ts';
 import { spacing } from '../../../ui/tokens.ts';
+import type { SheetController } from '../../../ui/useSheet.ts';
 import { LengthWarning } from '../LengthWarning.tsx';
 import { usePostActions } from '../usePostActions.ts';
 
@@ -131,5 +131,5 @@ export function PostNowSheet({ state, posts, onReschedule }: PostNowSheetProps):
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  header: { gap: spacing.sm },
+  header: { gap: spacing.sm, paddingVertical: spacing.xs },
 });

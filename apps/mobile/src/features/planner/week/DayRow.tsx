@@ -1,7 +1,7 @@
 import type { PlannerDay } from '@creator-planner/core/planner/periods';
 import { getIsoDate } from '@creator-planner/core/time/calendar';
 import { formatDate, formatLongDate } from '@creator-planner/core/time/dateText';
-import Plus from 'lucide-react-native/icons/plus';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import type { ReactNode } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 
@@ -27,17 +27,14 @@ export const DATE_COLUMN_WIDTH = sizes.touchTarget + spacing.sm;
 // The date column has a fixed width.
 const MAX_FONT_SCALE = 1.3;
 
-function DateLabel({ date }: { date: string }): ReactNode {
+function DateLabel({ date, hasAddIcon }: { date: string; hasAddIcon?: boolean }): ReactNode {
   const styles = useStyles();
   const isToday = date === getIsoDate(useNow());
+  const secondaryColor = isToday ? 'onAccent' : 'textSecondary';
 
   return (
     <View aria-hidden style={[styles.dateLabel, isToday && styles.todayLabel]}>
-      <Text
-        variant="badge"
-        color={isToday ? 'onAccent' : 'textSecondary'}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
+      <Text variant="badge" color={secondaryColor} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {formatDate(date, 'ccc')}
       </Text>
       <Text
@@ -47,6 +44,7 @@ function DateLabel({ date }: { date: string }): ReactNode {
       >
         {formatDate(date, 'd')}
       </Text>
+      {hasAddIcon && <Icon source={CirclePlus} size={14} color={secondaryColor} />}
     </View>
   );
 }
@@ -80,10 +78,7 @@ export function DayRow({
   return (
     <View onLayout={onLayout} style={styles.row}>
       <Touchable aria-label={addLabel} onPress={onAddPost} style={styles.dateColumn}>
-        <DateLabel date={date} />
-        <View style={styles.addIcon}>
-          <Icon source={Plus} size={12} />
-        </View>
+        <DateLabel date={date} hasAddIcon />
       </Touchable>
       <View collapsable={false} style={[styles.posts, isDropTarget && styles.dropTarget]}>
         {children}
@@ -93,25 +88,16 @@ export function DayRow({
 }
 
 const useStyles = createStyles((colors) => ({
-  row: { flexDirection: 'row', paddingVertical: 6 },
+  row: { flexDirection: 'row', paddingVertical: 5 },
   dateColumn: { width: DATE_COLUMN_WIDTH, alignItems: 'center', paddingRight: spacing.sm },
   dateLabel: {
     alignSelf: 'stretch',
     alignItems: 'center',
-    paddingTop: spacing.xs,
-    paddingBottom: 2,
+    paddingVertical: spacing.xs,
     borderRadius: radii.field,
   },
   todayLabel: { backgroundColor: colors.accent },
-  addIcon: {
-    marginTop: -3,
-    padding: 1,
-    borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  posts: { flex: 1, gap: spacing.sm, borderRadius: radii.field },
+  posts: { flex: 1, gap: spacing.xs, borderRadius: radii.field },
   // The shadow draws the outline without changing the row's height during a drag.
   dropTarget: {
     borderColor: colors.accentBackground,

@@ -5,6 +5,8 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useServices } from '../../../services/ServicesContext.ts';
+import type { SheetOpeners } from '../periodViewProps.ts';
+import { PostCard } from '../PostCard.tsx';
 import { usePostActions } from '../usePostActions.ts';
 
 import type { WeekDrag } from './useWeekDrag.ts';
@@ -12,13 +14,13 @@ import type { WeekDrag } from './useWeekDrag.ts';
 interface DraggablePostProps {
   post: ScheduledPost;
   drag: WeekDrag;
-  children: ReactNode;
+  sheets: SheetOpeners;
 }
 
 const LONG_PRESS_DURATION_MS = 300;
 const MOVEMENT_THRESHOLD = 10;
 
-export function DraggablePost({ post, drag, children }: DraggablePostProps): ReactNode {
+export function DraggablePost({ post, drag, sheets }: DraggablePostProps): ReactNode {
   const { pointerY, pointerOffsetY, hasPointerMoved, findDateAtPointer, setDraggedDraftId } = drag;
   const { haptics } = useServices();
   const { moveToDate } = usePostActions(post);
@@ -62,7 +64,7 @@ export function DraggablePost({ post, drag, children }: DraggablePostProps): Rea
     <GestureDetector gesture={gesture}>
       {/* A collapsable view would be recreated during the gesture, when its opacity changes. */}
       <View collapsable={false} style={isDragged && styles.dragSource}>
-        {children}
+        <PostCard post={post} sheets={sheets} maxPressDurationMs={LONG_PRESS_DURATION_MS} />
       </View>
     </GestureDetector>
   );

@@ -6,7 +6,6 @@ import Animated from 'react-native-reanimated';
 import { OfflineBanner } from '../../../components/OfflineBanner.tsx';
 import { spacing } from '../../../ui/tokens.ts';
 import type { PeriodViewProps } from '../periodViewProps.ts';
-import { PostCard } from '../PostCard.tsx';
 import { TimeZoneOffer } from '../TimeZoneOffer.tsx';
 
 import { DayRow } from './DayRow.tsx';
@@ -53,9 +52,7 @@ export function WeekView({
             onLayout={(event) => measureDay(dayIndex, event)}
           >
             {day.posts.map((post) => (
-              <DraggablePost key={post.draft.id} post={post} drag={drag}>
-                <PostCard post={post} sheets={sheets} />
-              </DraggablePost>
+              <DraggablePost key={post.draft.id} post={post} drag={drag} sheets={sheets} />
             ))}
           </DayRow>
         ))}

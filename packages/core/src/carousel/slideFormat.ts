@@ -19,7 +19,7 @@ const NO_INSETS = { top: 0, bottom: 0, side: 0 };
 
 export const SLIDE_FORMATS: Record<Platform, SlideFormat> = {
   instagram: { width: CANVAS_WIDTH, height: 450, insets: NO_INSETS },
-  tiktok: { width: CANVAS_WIDTH, height: 640, insets: { top: 36, bottom: 116, side: 20 } },
+  tiktok: { width: CANVAS_WIDTH, height: 640, insets: { top: 36, bottom: 132, side: 20 } },
   youtube: { width: CANVAS_WIDTH, height: 360, insets: NO_INSETS },
   linkedin: { width: CANVAS_WIDTH, height: 450, insets: NO_INSETS },
 };

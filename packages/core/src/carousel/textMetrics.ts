@@ -9,14 +9,16 @@ const CHARACTER_WIDTHS = [
   { pattern: /[mwMW@%—…]/, width: 0.96 },
   { pattern: /[a-z\u00DF-\u00FF\u0590-\u06FF]/, width: 0.59 },
   { pattern: /[\d\u03AC-\u03CE\u0430-\u045F]/, width: 0.65 },
+  // Tamil, Malayalam and Sinhala
+  { pattern: /[\u0B80-\u0BFF\u0D05-\u0DFF]/, width: 0.9 },
   { pattern: new RegExp(`[${FULL_WIDTH}]`, 'u'), width: 1 },
   { pattern: new RegExp(`[${EMOJI}]`, 'u'), width: 1.35 },
 ];
 const DEFAULT_WIDTH = 0.74;
 const SPACE_WIDTH = 0.28;
 
-// Combining marks, skin tones and joined emoji are drawn inside the preceding character.
-const ZERO_WIDTH_PATTERN = /\p{M}|[\u{1F3FB}-\u{1F3FF}]|\u200D\S/gu;
+// Non-spacing marks, skin tones and joined emoji are drawn inside the preceding character.
+const ZERO_WIDTH_PATTERN = /\p{Mn}|[\u{1F3FB}-\u{1F3FF}]|\u200D\S/gu;
 
 // A line can break at whitespace, and around any full-width character or emoji.
 const WORD_PATTERN = new RegExp(

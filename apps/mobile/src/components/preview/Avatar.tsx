@@ -10,7 +10,12 @@ export function Avatar({ size }: { size: number }): ReactNode {
 
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size }]}>
-      <Text variant="control" color="onAccent" allowFontScaling={false}>
+      <Text
+        variant="control"
+        color="onAccent"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.45, lineHeight: size }}
+      >
         Y
       </Text>
     </View>

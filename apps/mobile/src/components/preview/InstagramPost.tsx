@@ -5,7 +5,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Send from 'lucide-react-native/icons/send';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../ui/Card.tsx';
 import { Icon } from '../../ui/Icon.tsx';
@@ -21,21 +21,33 @@ import type { FeedPostProps } from './feedPost.ts';
 import { FeedText } from './FeedText.tsx';
 import { MediaPlaceholder } from './MediaPlaceholder.tsx';
 
+// A 4:5 slide at the full width would push the caption below the screen, so the card narrows.
+const SLIDE_WIDTH_PER_WINDOW_HEIGHT = 0.36;
+const MIN_SLIDE_WIDTH = 286;
+
 export function InstagramPost({ draft, width }: FeedPostProps): ReactNode {
   const colors = useColors();
   const deck = useSlideDeck(draft);
   const [slideIndex, setSlideIndex] = useState(0);
+  const { height } = useWindowDimensions();
+
+  const isCarousel = draft.slides.length > 0;
   const isReel = draft.script.length > 0;
+  const maxSlideWidth = Math.max(
+    Math.round(height * SLIDE_WIDTH_PER_WINDOW_HEIGHT),
+    MIN_SLIDE_WIDTH,
+  );
+  const slideWidth = Math.min(width, maxSlideWidth);
 
   return (
-    <Card variant="rows">
+    <Card variant="rows" style={isCarousel && [styles.carouselCard, { width: slideWidth }]}>
       <View style={styles.header}>
         <Avatar size={28} />
         <Text variant="control">you</Text>
       </View>
 
-      {draft.slides.length > 0 ? (
-        <SlidePager deck={deck} slideWidth={width} onIndexChange={setSlideIndex} />
+      {isCarousel ? (
+        <SlidePager deck={deck} slideWidth={slideWidth} onIndexChange={setSlideIndex} />
       ) : (
         <MediaPlaceholder
           icon={isReel ? Clapperboard : Camera}
@@ -69,6 +81,7 @@ export function InstagramPost({ draft, width }: FeedPostProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  carouselCard: { alignSelf: 'center', boxSizing: 'content-box' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { Text } from '../../ui/Text.tsx';
 import { radii, spacing } from '../../ui/tokens.ts';
@@ -25,8 +25,7 @@ export function MediaPlaceholder({
   return (
     <View style={{ backgroundColor }}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width="100%" height="100%" viewBox="0 0 160 90" preserveAspectRatio="xMidYMax slice">
-          <Circle cx={128} cy={22} r={9} fill={color} fillOpacity={0.12} />
+        <Svg width="100%" height="100%" viewBox="0 0 160 90" preserveAspectRatio="none">
           <Path d="M0 74Q30 52 66 70T160 62V90H0Z" fill={color} fillOpacity={0.08} />
           <Path d="M0 82Q44 90 92 76T160 80V90H0Z" fill={color} fillOpacity={0.1} />
         </Svg>

@@ -21,7 +21,7 @@ import { MediaPlaceholder } from './MediaPlaceholder.tsx';
 
 // At the full width of a phone, the caption of a 9:16 post would start below the screen.
 const MAX_FRAME_WIDTH = 280;
-const SCRIM_COLOR = '#0F100CCC';
+const SCRIM_COLOR = '#0F100CE6';
 
 function ActionRail(): ReactNode {
   return (
@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radii.card,
     backgroundColor: DARK_COLORS.tiktokBackground,
+    boxShadow: `0 0 0 1px ${DARK_COLORS.border}`,
   },
   feedTabs: {
     flexDirection: 'row',

@@ -22,23 +22,23 @@ export function FittedArea({ area, scale, children }: FittedAreaProps): ReactNod
 
   return (
     <View
-      onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
       style={[
-        styles.content,
-        {
-          left: area.x * scale,
-          top: area.y * scale + height / 2,
-          width: area.width * scale,
-          transform: [{ translateY: '-50%' }, { scale: contentScale }],
-        },
+        styles.area,
+        { left: area.x * scale, top: area.y * scale, width: area.width * scale, height },
       ]}
     >
-      {children}
+      <View
+        onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+        style={[styles.content, { transform: [{ scale: contentScale }] }]}
+      >
+        {children}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  area: { position: 'absolute', justifyContent: 'center' },
   // An absolute view has no height constraint, so its text is measured whole, never clipped.
-  content: { position: 'absolute' },
+  content: { position: 'absolute', left: 0, right: 0 },
 });

@@ -1,4 +1,4 @@
-import { type ComponentRef, memo, type ReactNode, type Ref } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -12,7 +12,6 @@ interface SlideViewProps {
   index: number;
   /** In points. */
   width: number;
-  ref?: Ref<ComponentRef<typeof View>>;
 }
 
 const HEADER = { top: 22, side: 28, height: 32, gap: 16, fontSize: 12, lineHeight: 16 };
@@ -22,7 +21,6 @@ export const SlideView = memo(function SlideView({
   deck,
   index,
   width,
-  ref,
 }: SlideViewProps): ReactNode {
   const { slides, format, theme, label } = deck;
   const slide = slides[index];
@@ -48,12 +46,7 @@ export const SlideView = memo(function SlideView({
   ];
 
   return (
-    <View
-      ref={ref}
-      // A flattened view has no native children to capture.
-      collapsable={false}
-      style={[styles.slide, { width, height, backgroundColor: palette.background }]}
-    >
+    <View style={[styles.slide, { width, height, backgroundColor: palette.background }]}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${format.width} ${format.height}`}>
         <theme.Artwork
           format={format}

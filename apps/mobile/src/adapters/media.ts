@@ -1,5 +1,5 @@
 import { File } from 'expo-file-system';
-import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { Asset, MediaLibrary } from 'expo-media-library';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
 
 import type { Media } from '../services/media.ts';
@@ -8,18 +8,31 @@ import { writeCacheFile } from './cacheFile.ts';
 
 export const media: Media = {
   async captureView(view, options) {
-    const uri = await captureRef(view, { ...options, sizeUnit: 'px', quality: 0.95 });
-    const bytes = await new File(uri).bytes();
-    releaseCapture(uri);
-    return bytes;
+    const uri = await captureRef(view, {
+      ...options,
+      sizeUnit: 'px',
+      quality: 0.95,
+      // iOS then draws the view's layers itself. Its default snapshot can be blank off the screen.
+      useRenderInContext: true,
+    });
+    try {
+      return await new File(uri).bytes();
+    } finally {
+      releaseCapture(uri);
+    }
   },
+
   async requestSavePermission() {
     const isWriteOnly = true;
-    return (await requestPermissionsAsync(isWriteOnly, [])).granted;
+    return (await MediaLibrary.requestPermissions(isWriteOnly, [])).granted;
   },
+
   async saveImage({ name, bytes }) {
     const file = await writeCacheFile(name, bytes);
-    await Asset.create(file.uri);
-    file.delete();
+    try {
+      await Asset.create(file.uri);
+    } finally {
+      file.delete();
+    }
   },
 };

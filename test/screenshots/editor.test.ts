@@ -79,6 +79,7 @@ test('editor long text', async ({ app, captureState }) => {
   await app.pressButton('Dismiss');
   await app.enterText('Description', 'Far too long. '.repeat(3_600));
   await app.findText('Too long to sync').scrollIntoViewIfNeeded();
+  await app.findText('A change couldn’t sync. It’s safe on this phone.').waitFor();
   await captureState('editor-storage-limit');
 
   await app.pressButton('Back');

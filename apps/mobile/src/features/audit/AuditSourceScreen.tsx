@@ -51,7 +51,7 @@ export function AuditSourceScreen({ navigation }: ScreenProps<'AuditSource'>): R
     <Screen isScrollable={false}>
       <View style={styles.controls}>
         {header}
-        <OfflineBanner message="Past audits still open" />
+        <OfflineBanner message="You can read past audits" />
       </View>
       <List
         data={summaries}

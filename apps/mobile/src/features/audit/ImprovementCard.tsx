@@ -29,7 +29,9 @@ export function ImprovementCard({
           <Text variant="caption" color="textSecondary">
             {caption}
           </Text>
-          <Text variant="rowTitle">{title}</Text>
+          <Text variant="rowTitle" style={getDirectionStyle(title)}>
+            {title}
+          </Text>
         </View>
         {button}
       </View>

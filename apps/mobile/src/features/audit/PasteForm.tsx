@@ -86,7 +86,7 @@ export function PasteFooter({ onSaved }: { onSaved: (draftId: string) => void })
           onRetry={saveAsDraft}
         />
       ) : (
-        <Note text={textBlocker ?? 'We’ll save it as a draft, with its opening as the hook.'} />
+        <Note text={textBlocker ?? 'Auditing also saves it as a draft.'} />
       )}
       <Button
         label="Audit"

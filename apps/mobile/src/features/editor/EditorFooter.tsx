@@ -78,6 +78,6 @@ export function EditorFooter({ draftId, platform }: EditorFooterProps): ReactNod
 
 const styles = StyleSheet.create({
   statusRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  messages: { flex: 1, gap: spacing.xs },
+  messages: { flex: 1, minWidth: '30%', gap: spacing.xs },
   doneButton: { marginVertical: -spacing.sm },
 });

@@ -18,6 +18,7 @@ import { Sheet } from '../../ui/Sheet.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { sizes, spacing, typography } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
+import { useIsCompactLayout } from '../../ui/useIsCompactLayout.ts';
 import { useSheet } from '../../ui/useSheet.ts';
 
 /** Extends the footer's line of text to a full touch target. */
@@ -54,10 +55,12 @@ interface LiveTipsProps {
 export function LiveTips({ draftId, shouldShowEmptyState }: LiveTipsProps): ReactNode {
   const { store } = useAccount();
   const sheet = useSheet();
+  const isCompact = useIsCompactLayout();
   // Deferred, so that the typed character is displayed before the rules run.
   const draft = useDeferredValue(useRecord('drafts', draftId));
   const tips = useMemo(() => (draft ? findTips(draft) : []), [draft]);
   const [firstTip] = tips;
+  const countText = formatCount(tips.length, 'tip');
 
   /** A pull can change the draft while the sheet closes, so the fix is computed again. */
   function findCurrentFix(kind: Tip['kind']): TipFix | undefined {
@@ -76,7 +79,7 @@ export function LiveTips({ draftId, shouldShowEmptyState }: LiveTipsProps): Reac
         <Touchable onPress={sheet.open} style={styles.line}>
           <Icon source={CircleAlert} size={16} color="warning" />
           <Text variant="label" color="warning" numberOfLines={1}>
-            {`${formatCount(tips.length, 'tip')}: ${firstTip.summary}`}
+            {isCompact ? `${countText} to check` : `${countText}: ${firstTip.summary}`}
           </Text>
         </Touchable>
       )}

@@ -49,7 +49,9 @@ export function ScriptSummary({ draftId }: { draftId: string }): ReactNode {
       <RowGroup>
         {script.slice(0, MAX_VISIBLE_SECTION_COUNT).map(({ label, text }, index) => (
           <Touchable key={index} onPress={() => openScript(index)} style={styles.row}>
-            <Badge label={formatDuration(startOffsets[index] ?? 0)} />
+            <View style={styles.offset}>
+              <Badge label={formatDuration(startOffsets[index] ?? 0)} />
+            </View>
             <View style={styles.texts}>
               <Text variant="bodyStrong" numberOfLines={1}>
                 {label.trim() || `Section ${index + 1}`}
@@ -76,5 +78,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
+  offset: { minWidth: 46, alignItems: 'flex-start' },
   texts: { flex: 1 },
 });

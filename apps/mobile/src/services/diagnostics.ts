@@ -1,5 +1,6 @@
-import type { GenerationErrorCode, GenerationTask } from '@creator-planner/core/api/generation';
+import type { GenerationTask } from '@creator-planner/core/api/generation';
 import type { RefusalReason } from '@creator-planner/core/api/sync';
+import type { GenerationFailure } from '@creator-planner/core/generation/failure';
 import type { Platform } from '@creator-planner/core/platforms';
 
 import type { RouteName } from '../navigation/routes.ts';
@@ -10,7 +11,7 @@ export type DiagnosticEvent =
   | {
       name: 'generation_ended';
       task: GenerationTask;
-      outcome: GenerationErrorCode | 'offline' | 'unsynced' | 'stopped' | 'success';
+      outcome: GenerationFailure | 'success';
     }
   | { name: 'post_scheduled'; platform: Platform }
   | { name: 'write_refused'; reason: RefusalReason };

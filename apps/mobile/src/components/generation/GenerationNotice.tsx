@@ -1,3 +1,4 @@
+import type { GenerationFailure } from '@creator-planner/core/generation/failure';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -5,7 +6,6 @@ import Moon from 'lucide-react-native/icons/moon';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
-import type { GenerationFailure } from '../../data/generation/runGeneration.ts';
 import type { GenerationStatus } from '../../data/generation/useGeneration.ts';
 import {
   type GenerationBlocker,

@@ -10,6 +10,8 @@ import { showToast } from '../../ui/toast.ts';
 import { LocalStore } from './LocalStore.ts';
 import { CLOCK_TIME_MS, CONNECTION, LAST_SYNCED_AT, USAGE } from './localValues.ts';
 
+const MIN_REFUSAL_TOAST_INTERVAL_MS = 60_000;
+
 export interface Session {
   userId: string;
   email: string;
@@ -63,6 +65,7 @@ export function openAccount(
       localStore.updateValue(CONNECTION, { isServerReachable }),
   });
 
+  let lastRefusalTimeMs = 0;
   const syncClient = new SyncClient({
     table,
     storage,
@@ -73,6 +76,10 @@ export function openAccount(
       localStore.setValue(LAST_SYNCED_AT, getTimestamp());
     },
     onRefusal(reason) {
+      // Typing in a refused record has it refused again at every push.
+      if (getTimeMs() - lastRefusalTimeMs < MIN_REFUSAL_TOAST_INTERVAL_MS) return;
+      lastRefusalTimeMs = getTimeMs();
+
       diagnostics.logEvent({ name: 'write_refused', reason });
       showToast({ message: 'A change couldn’t sync. It’s safe on this phone.', isError: true });
     },

@@ -1,21 +1,17 @@
 import { ApiError, hasErrorCode } from '@creator-planner/core/api/errors';
 import type {
-  GenerationErrorCode,
   GenerationRequest,
   GenerationTask,
   PartialOutput,
   TaskOutputs,
   TaskRequest,
 } from '@creator-planner/core/api/generation';
+import type { GenerationFailure } from '@creator-planner/core/generation/failure';
 import { getRemainingGenerationCount } from '@creator-planner/core/generation/quota';
 import { DateTime } from 'luxon';
 
 import { USAGE } from '../account/localValues.ts';
 import type { Account } from '../account/openAccount.ts';
-
-/** `unsynced`: the server refused the draft's last edit, so an audit would read older text. */
-export type GenerationFailure =
-  GenerationErrorCode | 'offline' | 'unsynced' | 'too_large' | 'stopped';
 
 export interface GenerationResult<Output> {
   output: Output;

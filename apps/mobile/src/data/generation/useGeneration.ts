@@ -4,13 +4,14 @@ import type {
   TaskOutputs,
   TaskRequest,
 } from '@creator-planner/core/api/generation';
+import type { GenerationFailure } from '@creator-planner/core/generation/failure';
 
 import { useServices } from '../../services/ServicesContext.ts';
 import { useAccount } from '../account/AccountContext.ts';
 import type { LocalValue } from '../account/LocalStore.ts';
 import { useLocalValue } from '../useLocalValue.ts';
 
-import { type GenerationFailure, type GenerationResult, runGeneration } from './runGeneration.ts';
+import { type GenerationResult, runGeneration } from './runGeneration.ts';
 import { type GenerationBlocker, useGenerationBlocker } from './useGenerationBlocker.ts';
 
 interface RunState<Output> {

@@ -13,8 +13,9 @@ import type { Services } from '../../services/services.ts';
 export async function deleteAccount(
   services: Services,
   session: SessionController,
-  { userId, api, localStore, getTimestamp }: Account,
+  account: Account,
 ): Promise<void> {
+  const { userId, api, localStore, getTimestamp } = account;
   let failedAt: string | null = null;
 
   /** A later pull proves that the account still exists. */
@@ -38,5 +39,7 @@ export async function deleteAccount(
     failedAt = getTimestamp();
     throw error;
   }
-  session.signOut();
+
+  const state = session.state.getState();
+  if (state.status === 'signedIn' && state.account === account) session.signOut();
 }

@@ -1,5 +1,5 @@
 import { StatsigClient } from '@statsig/js-client';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   enterText,
@@ -14,6 +14,7 @@ import {
   setAppState,
   startApp,
 } from '../../../../../test/support/app/launchApp.tsx';
+import { setSwitch } from '../../../../../test/support/app/switches.ts';
 import { createMemoryStorage } from '../../../../../test/support/memoryStorage.ts';
 import { startStatsigServer } from '../../../../../test/support/statsigServer.ts';
 import { createDiagnostics } from '../../adapters/diagnostics.ts';
@@ -60,11 +61,7 @@ async function launchWithStatsig({ diagnosticsOn = false } = {}) {
 }
 
 function setConsent(isOn) {
-  return fireEvent(
-    screen.getByRole('switch', { name: 'Anonymous diagnostics' }),
-    'valueChange',
-    isOn,
-  );
+  return setSwitch('Anonymous diagnostics', isOn);
 }
 
 function listMetadata(name) {

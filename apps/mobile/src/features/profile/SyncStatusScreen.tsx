@@ -77,7 +77,7 @@ export function SyncStatusScreen(): ReactNode {
         ]}
         keyExtractor={({ sectionTitle, record }) => `${sectionTitle}/${getRecordKey(record)}`}
         ListHeaderComponent={<SyncStatusCard {...description} />}
-        ListEmptyComponent={RecordCounts}
+        ListEmptyComponent={<RecordCounts />}
         ListFooterComponent={conflictCopies.length > 0 ? conflictNote : null}
         renderItem={({ item: { sectionTitle, position, record } }) => (
           <View style={position.isFirst && styles.spaced}>

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { IANAZone } from 'luxon';
 
 import {
@@ -9,6 +9,7 @@ import {
   waitForRows,
 } from '../../../../../test/support/app/interactions.ts';
 import { launchApp, startApp } from '../../../../../test/support/app/launchApp.tsx';
+import { isSwitchOn, setSwitch } from '../../../../../test/support/app/switches.ts';
 
 import timeZoneCountries from './timeZones.json';
 
@@ -18,10 +19,6 @@ async function openProfile(records) {
   const app = await launchApp(records);
   await openTab('Profile');
   return app;
-}
-
-function setSwitch(name, isOn) {
-  return fireEvent(screen.getByRole('switch', { name }), 'valueChange', isOn);
 }
 
 describe('Edit profile', () => {
@@ -155,7 +152,7 @@ describe('switches', () => {
     await setSwitch('Reminders', true);
 
     expect(await screen.findByText(/Allow notifications in system settings/)).toBeOnTheScreen();
-    expect(screen.getByRole('switch', { name: 'Reminders' })).not.toBeChecked();
+    expect(isSwitchOn('Reminders')).toBe(false);
   });
 
   test('consent to diagnostics is stored', async () => {

@@ -122,7 +122,6 @@ test('carousel export states', async ({ app, page, captureState }) => {
 });
 
 test('teleprompter', async ({ app, page, captureState }) => {
-  await page.clock.install();
   await app.launch(LIVED_IN_ACCOUNT);
   await openDraft(app, /No gym, no/);
   await app.pressButton('Teleprompter');
@@ -135,13 +134,18 @@ test('teleprompter', async ({ app, page, captureState }) => {
   await app.pressButton('Pause');
   await captureState('teleprompter-paused');
 
-  await page.clock.pauseAt(Date.now() + 10_000);
   await app.pressButton('Resume');
-  await captureState('teleprompter-countdown');
-
-  await page.clock.resume();
   await app.findText('That’s a wrap').waitFor({ timeout: 60_000 });
   await captureState('teleprompter-finished');
+
+  // Dropping one-second timers holds the countdown, while frames still lay out each variant.
+  await page.evaluate(() => {
+    const { setTimeout } = window;
+    window.setTimeout = (callback, delayMs) =>
+      delayMs === 1_000 ? 0 : setTimeout(callback, delayMs);
+  });
+  await app.pressButton('Go again');
+  await captureState('teleprompter-countdown');
 });
 
 test('teleprompter long text', async ({ app, captureState }) => {

@@ -1,7 +1,7 @@
 import type { Platform } from '../platforms.ts';
 
 /** Slides are designed on a canvas of this width, and scaled to the width that displays them. */
-export const CANVAS_WIDTH = 360;
+const CANVAS_WIDTH = 360;
 const PIXELS_PER_CANVAS_UNIT = 3;
 
 export interface Size {

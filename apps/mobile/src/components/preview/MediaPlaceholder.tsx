@@ -26,7 +26,7 @@ export function MediaPlaceholder({
     <View style={{ backgroundColor }}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%" viewBox="0 0 160 90" preserveAspectRatio="none">
-          <Path d="M0 74Q30 52 66 70T160 62V90H0Z" fill={color} fillOpacity={0.08} />
+          <Path d="M0 62Q32 54 70 63T160 58V90H0Z" fill={color} fillOpacity={0.08} />
           <Path d="M0 82Q44 90 92 76T160 80V90H0Z" fill={color} fillOpacity={0.1} />
         </Svg>
       </View>

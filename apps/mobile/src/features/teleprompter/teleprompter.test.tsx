@@ -88,6 +88,12 @@ test('a screen reader moves through the script by sentence', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a long script mounts only the sentences near the reading line', async () => {
+  await openTeleprompter([{ label: 'Open', text: 'Keep going. '.repeat(500), seconds: 600 }]);
+
+  expect(screen.getAllByText('Keep going.')).toHaveLength(16);
+});
+
 test('a script without text leads to the script editor', async () => {
   await openTeleprompter([{ label: 'Open', text: '', seconds: 5 }]);
 

@@ -31,7 +31,7 @@ function DraftList({ onSelectDraft, onWritePost }: DraftListProps): ReactNode {
     <EmptyState
       icon={SquarePen}
       title="No drafts to schedule"
-      message="Start with a topic and you’ll have one in a minute."
+      message="A topic is all you need to start one."
       action={writeAction}
     />
   );

@@ -89,7 +89,7 @@ export function PostCard({ post, sheets, maxPressDurationMs }: PostCardProps): R
 
       <LengthWarning post={post} style={styles.details} />
       {isOverdue(post, now) && (
-        <View style={styles.details}>
+        <View style={[styles.details, styles.overdueActions]}>
           <ChipGroup>
             <Chip role="button" label="Mark posted" onPress={togglePosted} />
             <Chip
@@ -110,4 +110,5 @@ const styles = StyleSheet.create({
   summary: { flex: 1 },
   checkbox: { justifyContent: 'center', paddingLeft: spacing.sm, paddingRight: spacing.md },
   details: { marginTop: -spacing.xs, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  overdueActions: { paddingLeft: spacing.sm, paddingRight: 0 },
 });

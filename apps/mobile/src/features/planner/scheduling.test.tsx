@@ -2,6 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import {
   enterText,
+  openTab,
   pressButton,
   pressControl,
   waitForRows,
@@ -79,6 +80,18 @@ describe('adding a post', () => {
     await pickDraft('Friday 15 January');
 
     expect(screen.getByRole('button', { name: /^Schedule for/ })).toBeDisabled();
+  });
+
+  test("scheduling in the editor returns to the post's week", async () => {
+    await launchPlanner({ drafts: [draft] });
+    await pressButton('Next week');
+    await openTab('Create');
+    await pressButton(/Towel workout/);
+
+    await pressButton('Schedule');
+    await pressButton('Schedule for Tue 18:00');
+
+    expect(await screen.findByText('11 – 17 January')).toBeOnTheScreen();
   });
 
   test('without drafts, the picker leads to Post Builder', async () => {

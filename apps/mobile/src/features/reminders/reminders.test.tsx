@@ -111,6 +111,15 @@ describe('recomputation', () => {
     await waitForReminders(services, []);
   });
 
+  test('signing out cancels the reminder', async () => {
+    const { services } = await launchWithReminder();
+
+    await openTab('Profile');
+    await pressButton('Sign out');
+
+    await waitForReminders(services, []);
+  });
+
   test('moving the slot moves its reminder', async () => {
     const { services } = await launchWithReminder();
 

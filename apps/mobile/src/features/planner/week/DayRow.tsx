@@ -69,7 +69,7 @@ export function DayRow({
           label={isDropTarget ? `Move to ${formatDate(date, 'cccc')}` : 'Add a post'}
           aria-label={addLabel}
           onPress={onAddPost}
-          style={[styles.posts, isDropTarget && styles.dropTarget]}
+          style={[styles.addButton, isDropTarget && styles.dropTarget]}
         />
       </View>
     );
@@ -97,6 +97,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.field,
   },
   todayLabel: { backgroundColor: colors.accent },
+  addButton: { flex: 1 },
   posts: { flex: 1, gap: spacing.xs, borderRadius: radii.field },
   // The shadow draws the outline without changing the row's height during a drag.
   dropTarget: {

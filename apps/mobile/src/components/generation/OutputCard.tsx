@@ -53,10 +53,13 @@ export function OutputCard(props: OutputCardProps): ReactNode {
   const { name, detail, source, text, isEmpty = text === '', isWriting, editor, revision } = props;
   const shouldReduceMotion = useReducedMotion();
   const [mode, setMode] = useState<'reading' | 'editing' | 'instructing'>('reading');
+  // A retried regeneration can start while the editor is open, and streaming text is not editable.
+  const isEditing = mode === 'editing' && source.phase === 'complete';
+  const hasDetail = detail !== undefined && !isEmpty && !isWriting && !isEditing;
   const isWaiting = isEmpty && source.phase === 'streaming';
 
   function renderContent(): ReactNode {
-    if (mode === 'editing') return editor;
+    if (isEditing) return editor;
     if (!isEmpty) return props.children;
     if (!isWaiting) return <Text color="textSecondary">Nothing written yet.</Text>;
 
@@ -70,9 +73,15 @@ export function OutputCard(props: OutputCardProps): ReactNode {
 
   function renderFooter(): ReactNode {
     if (isWriting || (isEmpty && source.phase !== 'complete')) return null;
-    if (mode === 'editing') {
+    if (isEditing) {
       return (
-        <Button label="Done" size="small" onPress={() => setMode('reading')} style={styles.done} />
+        <Button
+          label="Done"
+          variant="secondary"
+          size="small"
+          onPress={() => setMode('reading')}
+          style={styles.done}
+        />
       );
     }
 
@@ -97,7 +106,7 @@ export function OutputCard(props: OutputCardProps): ReactNode {
     <Animated.View style={!shouldReduceMotion && ENTER_ANIMATION}>
       <Card style={styles.card}>
         <SectionHeader
-          title={detail && !isEmpty && !isWriting ? `${name} · ${detail}` : name}
+          title={hasDetail ? `${name} · ${detail}` : name}
           accessory={isWriting ? <WritingBadge /> : revision?.historyButtons}
         />
         <View style={styles.content}>{renderContent()}</View>

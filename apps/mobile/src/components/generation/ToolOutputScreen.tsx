@@ -9,9 +9,10 @@ import { Banner } from '../../ui/Banner.tsx';
 import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { OfflineBanner } from '../OfflineBanner.tsx';
 
 import { GeneratedOutputNote } from './GeneratedOutputNote.tsx';
-import { GenerationNotice } from './GenerationNotice.tsx';
+import { GenerationBlockerNotice, GenerationNotice } from './GenerationNotice.tsx';
 import { RequestCard } from './RequestCard.tsx';
 import { replaceResult, showInputs, type Tool, type ToolTask } from './toolState.ts';
 import type { DisplayedOutput } from './useDisplayedOutput.ts';
@@ -42,7 +43,9 @@ function OutputFooter<Task extends ToolTask, Output>({
 
   return (
     <>
-      <GenerationNotice generation={generation} onRetry={generation.start} />
+      {!generation.blocker && (
+        <GenerationNotice generation={generation} onRetry={generation.start} />
+      )}
       {source.phase === 'interrupted' ? (
         <ButtonRow>
           <Button label="Discard" variant="secondary" onPress={controller.discardPartialOutput} />
@@ -95,6 +98,9 @@ export function ToolOutputScreen<Task extends ToolTask, Output extends object>(
             : { icon: RefreshCw, label: 'Generate again', onPress: generation.start }
         }
       />
+      {/* In the footer, a blocker would seem to apply to saving, which always works. */}
+      <OfflineBanner message="Only generating needs a connection" />
+      {generation.blocker === 'limit_reached' && !isRunning && <GenerationBlockerNotice />}
       <RequestCard
         label="Change topic and options"
         request={source.submission.request}
@@ -107,7 +113,7 @@ export function ToolOutputScreen<Task extends ToolTask, Output extends object>(
         <Banner
           icon={History}
           tint="neutral"
-          message="This replaced results with changes you hadn’t saved."
+          message="This replaced your unsaved changes."
           action={{ label: 'Undo', onPress: () => replaceResult(localStore, tool, replacedResult) }}
         />
       )}

@@ -7,17 +7,20 @@ import {
 import { toggleOption } from '@creator-planner/core/generation/toggleOption';
 import { capitalizeText } from '@creator-planner/core/text/capitalizeText';
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Chip, ChipGroup } from '../../ui/Chip.tsx';
 import { Section } from '../../ui/SectionHeader.tsx';
+import { useIsCompactLayout } from '../../ui/useIsCompactLayout.ts';
 
 import { TONE_NAMES } from './builderState.ts';
 import type { BuilderOptions } from './useBuilderOptions.ts';
 
 export function OutputTypePicker({ outputTypes, updateOptions }: BuilderOptions): ReactNode {
+  const isCompact = useIsCompactLayout();
+
   function toggleType(type: OutputType): void {
     updateOptions({ outputTypes: toggleOption(OUTPUT_TYPES, outputTypes, type) });
   }
@@ -30,9 +33,9 @@ export function OutputTypePicker({ outputTypes, updateOptions }: BuilderOptions)
             key={type}
             role="checkbox"
             label={capitalizeText(type)}
-            icon={outputTypes.includes(type) ? Check : undefined}
             isSelected={outputTypes.includes(type)}
             onPress={() => toggleType(type)}
+            style={[styles.typeChip, isCompact && styles.compactTypeChip]}
           />
         ))}
       </ChipGroup>
@@ -70,6 +73,7 @@ export function TonePicker({
               accessibilityHint={isMissingSamples ? 'Asks for a sample of your writing' : undefined}
               isSelected={tone === selectedTone}
               onPress={() => selectTone(tone)}
+              style={styles.toneChip}
             />
           );
         })}
@@ -77,3 +81,9 @@ export function TonePicker({
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  typeChip: { flexGrow: 1, minWidth: '22%' },
+  compactTypeChip: { minWidth: '45%' },
+  toneChip: { flexGrow: 1, minWidth: '29%' },
+});

@@ -11,9 +11,9 @@ import { Section } from '../../ui/SectionHeader.tsx';
 import { BuilderOutput } from './BuilderOutput.tsx';
 import { BUILDER } from './builderState.ts';
 import { OutputTypePicker, TonePicker } from './OptionPickers.tsx';
-import { prefillFromTrend } from './prefillFromTrend.ts';
 import { TemplatePicker } from './TemplatePicker.tsx';
 import { TrendBadge } from './TrendBadge.tsx';
+import { prefillFromTrend, removeFinishedTrend } from './trendInputs.ts';
 import { createSubmission, useBuilderOptions } from './useBuilderOptions.ts';
 import { WriteManuallyButton } from './WriteManuallyButton.tsx';
 
@@ -25,7 +25,8 @@ export function PostBuilderScreen({ route }: ScreenProps<'PostBuilder'>): ReactN
 
   const trendId = route.params?.trendId;
   useLayoutEffect(() => {
-    if (trendId !== undefined) prefillFromTrend(localStore, trendId);
+    if (trendId === undefined) removeFinishedTrend(localStore);
+    else prefillFromTrend(localStore, trendId);
   }, [localStore, trendId]);
 
   if (controller.source) {

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 
 import { type FieldsCardProps, OutputCard } from '../../components/generation/OutputCard.tsx';
 import { useOutputField } from '../../components/generation/outputSource.ts';
-import { OutputRow } from '../../components/generation/OutputText.tsx';
+import { OutputRow } from '../../components/generation/OutputRow.tsx';
 import { TextField } from '../../ui/TextField.tsx';
 
 export function ScriptCard({ source, revision }: FieldsCardProps<BuiltPost>): ReactNode {

@@ -1,8 +1,6 @@
-import type { Trend, TrendFormat } from '../api/trends.ts';
-import { truncateText } from '../text/storableText.ts';
+import type { TrendFormat } from '../api/trends.ts';
 
 import type { OutputType } from './build.ts';
-import { TOPIC_LENGTH } from './topic.ts';
 
 /** The output types that a post in each format consists of. */
 export const FORMAT_OUTPUT_TYPES: Record<TrendFormat, OutputType[]> = {
@@ -13,7 +11,3 @@ export const FORMAT_OUTPUT_TYPES: Record<TrendFormat, OutputType[]> = {
   text_post: ['hook', 'caption'],
   thread: ['hook', 'caption'],
 };
-
-export function getTrendTopic({ title }: Pick<Trend, 'title'>): string {
-  return truncateText(title, TOPIC_LENGTH.max);
-}

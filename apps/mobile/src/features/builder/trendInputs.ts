@@ -1,4 +1,5 @@
-import { FORMAT_OUTPUT_TYPES, getTrendTopic } from '@creator-planner/core/generation/trendInputs';
+import { FORMAT_OUTPUT_TYPES } from '@creator-planner/core/generation/formatOutputTypes';
+import { deriveTopic } from '@creator-planner/core/generation/topic';
 
 import { isSavedAsDraft, showInputs } from '../../components/generation/toolState.ts';
 import type { LocalStore } from '../../data/account/LocalStore.ts';
@@ -11,7 +12,7 @@ import { BUILDER, BUILDER_OPTIONS } from './builderState.ts';
 function hasUnsavedTopic(localStore: LocalStore): boolean {
   const topic = localStore.getValue(BUILDER.topic).trim();
   const { trend } = localStore.getValue(BUILDER_OPTIONS);
-  if (topic === '' || (trend && topic === getTrendTopic(trend))) return false;
+  if (topic === '' || (trend && topic === deriveTopic([trend.title]))) return false;
 
   const { result } = localStore.getValue(BUILDER.state);
   return result?.submission.request.inputs.topic !== topic || !isSavedAsDraft(result);
@@ -26,7 +27,7 @@ export function prefillFromTrend(localStore: LocalStore, trendId: string): void 
 
   const trend = localStore.getValue(CACHED_FEED).trends.find(({ id }) => id === trendId);
   if (!trend) {
-    showToast({ message: 'That trend has ended. You can still write about it.' });
+    showToast({ message: 'That trend is no longer in your feed.' });
     return;
   }
 
@@ -43,7 +44,7 @@ export function prefillFromTrend(localStore: LocalStore, trendId: string): void 
   }
 
   const { id, platform, title, format, summary, hookPattern } = trend;
-  localStore.setValue(BUILDER.topic, getTrendTopic(trend));
+  localStore.setValue(BUILDER.topic, deriveTopic([trend.title]));
   localStore.updateValue(BUILDER_OPTIONS, {
     platform,
     outputTypes: FORMAT_OUTPUT_TYPES[format],
@@ -52,4 +53,14 @@ export function prefillFromTrend(localStore: LocalStore, trendId: string): void 
     templateId: null,
   });
   showInputs(localStore, BUILDER);
+}
+
+/** Removes the trend from the inputs once its post is a draft, so it does not shape the next post. */
+export function removeFinishedTrend(localStore: LocalStore): void {
+  const { result } = localStore.getValue(BUILDER.state);
+  const { trend } = localStore.getValue(BUILDER_OPTIONS);
+
+  if (trend && result?.submission.sourceTrendId === trend.id && isSavedAsDraft(result)) {
+    localStore.updateValue(BUILDER_OPTIONS, { trend: null });
+  }
 }

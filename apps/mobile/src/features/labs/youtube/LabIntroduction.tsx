@@ -1,0 +1,44 @@
+import { type ThumbnailConcept, TITLE_COUNT } from '@creator-planner/core/generation/ytLab';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../../ui/Text.tsx';
+import { spacing } from '../../../ui/tokens.ts';
+
+import { ThumbnailSketch } from './ThumbnailSketch.tsx';
+
+type Sketch = Omit<ThumbnailConcept, 'subject'>;
+
+const BACK_SKETCH: Sketch = { overlayText: 'Would you click?', emotion: 'curiosity' };
+const FRONT_SKETCH: Sketch = { overlayText: 'Your next video', emotion: 'surprise' };
+const SKETCH_WIDTH = 184;
+
+export function LabIntroduction(): ReactNode {
+  return (
+    <View style={styles.container}>
+      <View style={styles.backSketch}>
+        <ThumbnailSketch {...BACK_SKETCH} width={SKETCH_WIDTH} />
+      </View>
+      <View style={styles.frontSketch}>
+        <ThumbnailSketch {...FRONT_SKETCH} width={SKETCH_WIDTH} />
+      </View>
+      <Text variant="subheading" style={styles.text}>
+        Plan the click before you film
+      </Text>
+      <Text color="textSecondary" style={styles.text}>
+        {`Get up to ${TITLE_COUNT.max} titles, and thumbnail ideas you can shoot with your phone.`}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+  backSketch: { transform: [{ translateX: -44 }, { rotate: '-6deg' }] },
+  frontSketch: {
+    marginTop: -spacing.lg,
+    marginBottom: spacing.xl,
+    transform: [{ translateX: 44 }, { rotate: '4deg' }],
+  },
+  text: { marginTop: spacing.xs, textAlign: 'center' },
+});

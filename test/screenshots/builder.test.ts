@@ -80,6 +80,7 @@ test('builder cards', async ({ app, captureState }) => {
   await app.enterText('Call to action', 'Which one did your back need most?');
   await captureState('builder-editing-caption');
 
+  await app.pressButton('Done');
   await app.pressButton('Generate again');
   await app.findControl('button', 'Undo').waitFor();
   await app.pressButton('Edit hook');

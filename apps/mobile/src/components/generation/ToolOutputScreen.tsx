@@ -99,7 +99,7 @@ export function ToolOutputScreen<Task extends ToolTask, Output extends object>(
         }
       />
       {/* In the footer, a blocker would seem to apply to saving, which always works. */}
-      <OfflineBanner message="Only generating needs a connection" />
+      <OfflineBanner message="You can still edit and save" />
       {generation.blocker === 'limit_reached' && !isRunning && <GenerationBlockerNotice />}
       <RequestCard
         label="Change topic and options"

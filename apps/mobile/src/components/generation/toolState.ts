@@ -18,7 +18,7 @@ export interface ToolRun<Task extends ToolTask, Output> {
   selection: Partial<Output>;
 }
 
-export interface ToolResult<Task extends ToolTask, Output> {
+interface ToolResult<Task extends ToolTask, Output> {
   /** The id of the run that produced it. */
   id: string;
   submission: Submission<Task>;

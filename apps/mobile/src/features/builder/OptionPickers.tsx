@@ -35,7 +35,7 @@ export function OutputTypePicker({ outputTypes, updateOptions }: BuilderOptions)
             label={capitalizeText(type)}
             isSelected={outputTypes.includes(type)}
             onPress={() => toggleType(type)}
-            style={[styles.typeChip, isCompact && styles.compactTypeChip]}
+            style={[styles.typeChip, isCompact && styles.compactChip]}
           />
         ))}
       </ChipGroup>
@@ -49,6 +49,7 @@ export function TonePicker({
   updateOptions,
 }: BuilderOptions): ReactNode {
   const navigation = useNavigation();
+  const isCompact = useIsCompactLayout();
 
   function selectTone(tone: Tone): void {
     if (tone !== 'my_voice') {
@@ -73,7 +74,7 @@ export function TonePicker({
               accessibilityHint={isMissingSamples ? 'Asks for a sample of your writing' : undefined}
               isSelected={tone === selectedTone}
               onPress={() => selectTone(tone)}
-              style={styles.toneChip}
+              style={[styles.toneChip, isCompact && styles.compactChip]}
             />
           );
         })}
@@ -84,6 +85,6 @@ export function TonePicker({
 
 const styles = StyleSheet.create({
   typeChip: { flexGrow: 1, minWidth: '22%' },
-  compactTypeChip: { minWidth: '45%' },
-  toneChip: { flexGrow: 1, minWidth: '29%' },
+  compactChip: { minWidth: '45%' },
+  toneChip: { flexGrow: 1, minWidth: '31%' },
 });

@@ -5,8 +5,8 @@ import { getSectionStartOffsets } from '@creator-planner/core/script/scriptTimin
 import type { ReactNode } from 'react';
 
 import { type FieldsCardProps, OutputCard } from '../../components/generation/OutputCard.tsx';
-import { useOutputField } from '../../components/generation/outputSource.ts';
 import { OutputRow } from '../../components/generation/OutputRow.tsx';
+import { useOutputField } from '../../components/generation/outputSource.ts';
 import { TextField } from '../../ui/TextField.tsx';
 
 export function ScriptCard({ source, revision }: FieldsCardProps<BuiltPost>): ReactNode {

@@ -1,5 +1,6 @@
+import type { GenerationFailure } from '@creator-planner/core/generation/failure';
+
 import { useAccount } from '../../data/account/AccountContext.ts';
-import type { GenerationFailure } from '../../data/generation/runGeneration.ts';
 import type { Generation } from '../../data/generation/useGeneration.ts';
 import { useLocalSelector, useLocalValue } from '../../data/useLocalValue.ts';
 

@@ -7,7 +7,6 @@ import {
 import { toggleOption } from '@creator-planner/core/generation/toggleOption';
 import { capitalizeText } from '@creator-planner/core/text/capitalizeText';
 import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -70,7 +69,6 @@ export function TonePicker({
             <Chip
               key={tone}
               label={TONE_NAMES[tone]}
-              icon={isMissingSamples ? Plus : undefined}
               accessibilityHint={isMissingSamples ? 'Asks for a sample of your writing' : undefined}
               isSelected={tone === selectedTone}
               onPress={() => selectTone(tone)}
@@ -84,7 +82,7 @@ export function TonePicker({
 }
 
 const styles = StyleSheet.create({
-  typeChip: { flexGrow: 1, minWidth: '22%' },
-  compactChip: { minWidth: '45%' },
-  toneChip: { flexGrow: 1, minWidth: '31%' },
+  typeChip: { flexGrow: 1 },
+  compactChip: { flexBasis: '45%' },
+  toneChip: { flexGrow: 1, flexBasis: '30%' },
 });

@@ -31,7 +31,14 @@ function createAppDriver(page, server) {
 
     async pressControl(role, name) {
       app.tapCount += 1;
-      await app.findControl(role, name).click();
+      const control = app.findControl(role, name);
+      await control.waitFor();
+
+      // Playwright would scroll the page to a sheet that has not started to slide in.
+      const sheet = page.getByRole('dialog').filter({ has: control });
+      if (await sheet.isVisible()) await expect(sheet).toBeInViewport();
+
+      await control.click();
     },
 
     pressButton: (name) => app.pressControl('button', name),

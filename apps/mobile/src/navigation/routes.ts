@@ -1,3 +1,4 @@
+import type { IdeaStage } from '@creator-planner/core/records/idea';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -24,7 +25,7 @@ export type StackParamList = {
   Drafts: undefined;
   PostBuilder: { trendId: string } | undefined;
   AdaptDraft: { draftId: string };
-  Pipeline: undefined;
+  Pipeline: { stage: IdeaStage } | undefined;
   IdeaEditor: { ideaId: string };
   InstagramLab: undefined;
   YouTubeLab: undefined;

@@ -23,7 +23,7 @@ export interface Diagnostics {
   configure(options: { hasConsent: boolean }): void;
   logEvent(event: DiagnosticEvent): void;
   /** Logs the error's type. Its message may quote the creator's text, and is never sent. */
-  logError(error: unknown, source: 'render' | 'uncaught' | 'storage'): void;
+  logError(error: unknown, source: 'render' | 'uncaught' | 'storage' | 'reminders'): void;
   flushEvents(): Promise<void>;
   /** True unless Statsig has reported the gate as off. */
   isGateEnabled(name: GateName): boolean;

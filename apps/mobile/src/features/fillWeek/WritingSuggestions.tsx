@@ -42,7 +42,7 @@ function WaitingIdeas(): ReactNode {
             icon={Lightbulb}
             label={idea.title ?? idea.rawText}
             description={idea.stage === 'structured' ? 'Structured · ready to draft' : 'Raw'}
-            onPress={() => navigation.navigate('Pipeline')}
+            onPress={() => navigation.navigate('Pipeline', { stage: idea.stage })}
           />
         ))}
       </RowGroup>

@@ -22,11 +22,11 @@ import { ReadyIdea } from './ReadyIdea.tsx';
 import { StagePager } from './StagePager.tsx';
 import { StructuredIdea } from './StructuredIdea.tsx';
 
-export function PipelineScreen({ navigation }: ScreenProps<'Pipeline'>): ReactNode {
+export function PipelineScreen({ navigation, route }: ScreenProps<'Pipeline'>): ReactNode {
   const ideas = useRecords('ideas');
   const summaries = useDraftSummaries();
   const menu = useSheet<Idea>();
-  const [selectedStage, setSelectedStage] = useState<IdeaStage>('raw');
+  const [selectedStage, setSelectedStage] = useState(route.params?.stage ?? 'raw');
 
   const ideasByStage = useMemo(
     () => groupIdeasByStage(ideas, new Set(summaries.map(({ draft }) => draft.id))),

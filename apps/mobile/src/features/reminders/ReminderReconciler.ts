@@ -107,6 +107,6 @@ export class ReminderReconciler {
   }
 
   #logError(error: unknown): void {
-    this.#services.diagnostics.logError(error, 'uncaught');
+    this.#services.diagnostics.logError(error, 'reminders');
   }
 }

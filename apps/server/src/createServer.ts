@@ -11,7 +11,7 @@ import { registerGenerationRoutes } from './generation/routes.ts';
 import { drainConnectionsOnClose } from './http/drainConnections.ts';
 import { handleError, handleNotFound } from './http/errorHandlers.ts';
 import { registerHealthRoute } from './http/healthRoute.ts';
-import { createLoggerOptions } from './http/logging.ts';
+import { createLoggerOptions, SingleLineLogController } from './http/logging.ts';
 import { registerPageRoutes } from './pages/routes.ts';
 import { registerSyncRoutes } from './sync/routes.ts';
 import { registerTrendRoutes } from './trends/routes.ts';
@@ -24,6 +24,7 @@ export async function createServer(context: ServerContext): Promise<FastifyInsta
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     trustProxy: context.config.TRUSTED_PROXIES ?? false,
     logger: createLoggerOptions(context.config.LOG_LEVEL),
+    logController: new SingleLineLogController(),
   });
   server.setValidatorCompiler(validatorCompiler);
   // Response schemas type the handlers and document the API. Validating stored rows again would

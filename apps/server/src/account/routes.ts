@@ -20,7 +20,7 @@ export function registerAccountRoutes(server: TypedServer, context: ServerContex
 
   const deletionSchema = { summary: 'Erase the account and all of its records', response };
   server.delete('/v1/account', { schema: deletionSchema }, async (request, reply) => {
-    await deleteAccount(context.database, { id: request.userId });
+    await deleteAccount(context.database, { id: request.account.userId });
     return reply.code(204).send();
   });
 
@@ -28,7 +28,7 @@ export function registerAccountRoutes(server: TypedServer, context: ServerContex
     bodyLimit: REPORT_BODY_LIMIT_BYTES,
     schema: { summary: 'Report generated output', body: reportRequestSchema, response },
   };
-  server.post('/v1/reports', reportOptions, async ({ userId, body }, reply) => {
+  server.post('/v1/reports', reportOptions, async ({ account: { userId }, body }, reply) => {
     await consumeRateLimit(context, REPORT_RATE_LIMIT, userId);
     await context.database
       .insertInto('reports')

@@ -3,12 +3,13 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import type { ServerContext } from '../context.ts';
 
+import type { AccountState } from './accountState.ts';
 import { authenticateToken } from './sessions.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
     /** Set on routes in the scope of `requireSession`. */
-    userId: string;
+    account: AccountState;
   }
 }
 
@@ -24,15 +25,15 @@ export function getBearerToken(request: FastifyRequest): string {
 
 /** Rejects every request in `scope` that lacks a live session, before its body is read. */
 export function requireSession(scope: FastifyInstance, context: ServerContext): void {
-  scope.decorateRequest('userId', '');
+  scope.decorateRequest('account');
 
   scope.addHook('onRoute', (route) => {
     route.schema = { ...route.schema, security: [{ session: [] }] };
   });
 
   scope.addHook('onRequest', async (request) => {
-    const userId = await authenticateToken(context, getBearerToken(request));
-    if (userId === null) throw createUnauthorizedError();
-    request.userId = userId;
+    const account = await authenticateToken(context, getBearerToken(request));
+    if (account === null) throw createUnauthorizedError();
+    request.account = account;
   });
 }

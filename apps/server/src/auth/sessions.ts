@@ -5,6 +5,7 @@ import type { SessionResponse } from '@creator-planner/core/api/auth';
 import type { ServerContext } from '../context.ts';
 import type { Database } from '../database/connection.ts';
 
+import { type AccountState, selectSession } from './accountState.ts';
 import { hashToken } from './hashes.ts';
 
 const HOUR_MS = 3_600_000;
@@ -49,21 +50,17 @@ export function createSession(
   });
 }
 
-/** Returns the user id of a live session and records the use, or returns null. */
+/** Returns the account of a live session and records the use, or returns null. */
 export async function authenticateToken(
   { database, getNow }: ServerContext,
   token: string,
-): Promise<string | null> {
+): Promise<AccountState | null> {
   const tokenHash = hashToken(token);
-  const session = await database
-    .selectFrom('sessions')
-    .select(['userId', 'lastUsedAt'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+  const session = await selectSession(database, tokenHash);
   if (!session) return null;
 
   const now = getNow();
-  const idleTimeMs = now.toMillis() - Date.parse(session.lastUsedAt);
+  const idleTimeMs = now.toMillis() - session.lastUseTimeMs;
   if (idleTimeMs >= SESSION_IDLE_TIMEOUT_MS) return null;
 
   if (idleTimeMs >= LAST_USE_RESOLUTION_MS) {
@@ -73,7 +70,7 @@ export async function authenticateToken(
       .where('tokenHash', '=', tokenHash)
       .execute();
   }
-  return session.userId;
+  return session;
 }
 
 export async function revokeSession({ database }: ServerContext, token: string): Promise<void> {

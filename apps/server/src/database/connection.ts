@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 
+import { enablePreparedStatements } from './preparedStatements.ts';
 import type { Tables } from './tables.ts';
 
 /** A connection pool or a transaction. */
@@ -27,7 +28,7 @@ function createTypeParsers(): pg.CustomTypesConfig {
 // would terminate the process if it had no listener.
 function ignoreConnectionError(): void {}
 
-export function connectDatabase(databaseUrl: string): Database {
+export function createPool(databaseUrl: string): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -36,9 +37,12 @@ export function connectDatabase(databaseUrl: string): Database {
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+  return pool;
+}
 
+export function connectDatabase(databaseUrl: string): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(createPool(databaseUrl)) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

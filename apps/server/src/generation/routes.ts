@@ -29,9 +29,10 @@ const schema = {
 export function registerGenerationRoutes(server: TypedServer, context: ServerContext): void {
   const routeOptions = { schema, bodyLimit: BODY_LIMIT_BYTES };
 
-  server.post('/v1/generations', routeOptions, async ({ userId, body, log }, reply) => {
+  server.post('/v1/generations', routeOptions, async ({ account, body, log }, reply) => {
+    const { userId, timezone } = account;
     const runTask = await prepareTask(context, userId, body);
-    const { timezone, ...creator } = await selectCreator(context.database, userId);
+    const creator = await selectCreator(context.database, userId);
     const charge = await chargeGeneration(context, userId, timezone);
     // The creator stopped during the queries. Fastify would log a stream sent now as an error.
     if (reply.raw.destroyed) return undefined;

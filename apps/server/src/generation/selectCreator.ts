@@ -9,14 +9,10 @@ import type { Database } from '../database/connection.ts';
 
 import type { Creator } from './generator.ts';
 
-interface CreatorRow extends Creator {
-  timezone: string | null;
-}
-
 /** Reads the profile and the newest voice samples in one round trip. */
-export async function selectCreator(database: Database, userId: string): Promise<CreatorRow> {
-  const { rows } = await sql<CreatorRow>`
-    select niche, timezone, coalesce(platforms, '{}') as platforms, array(
+export async function selectCreator(database: Database, userId: string): Promise<Creator> {
+  const { rows } = await sql<Creator>`
+    select niche, coalesce(platforms, '{}') as platforms, array(
       select left(text, ${VOICE_SAMPLE_LENGTH.max}) from voice_samples
       where user_id = users.id
       order by created_at desc, id

@@ -1,35 +1,43 @@
 import type { Usage } from '@creator-planner/core/api/sync';
 import type { DateTime } from 'luxon';
 
-import type { Database } from '../database/connection.ts';
+import type { AccountState } from '../auth/accountState.ts';
 
-export interface QuotaDay {
+interface QuotaDay {
   day: string;
   resetsAt: string;
+  startTimeMs: number;
+  endTimeMs: number;
+}
+
+// Luxon's zone conversions call `Intl`, and would take more CPU time than the rest of a pull.
+const quotaDaysByTimezone = new Map<string | null, QuotaDay>();
+
+function computeQuotaDay(timezone: string | null, now: DateTime): QuotaDay {
+  const localNow = now.setZone(timezone ?? 'utc');
+  const endTime = localNow.plus({ days: 1 }).startOf('day');
+  return {
+    day: localNow.toFormat('yyyy-MM-dd'),
+    resetsAt: endTime.toJSDate().toISOString(),
+    startTimeMs: localNow.startOf('day').toMillis(),
+    endTimeMs: endTime.toMillis(),
+  };
 }
 
 /** The current day in the profile's `timezone`, which is null before onboarding and then UTC. */
 export function getQuotaDay(timezone: string | null, now: DateTime): QuotaDay {
-  const localNow = now.setZone(timezone ?? 'utc');
-  return {
-    day: localNow.toFormat('yyyy-MM-dd'),
-    resetsAt: localNow.plus({ days: 1 }).startOf('day').toJSDate().toISOString(),
-  };
+  const timeMs = now.toMillis();
+  const cachedDay = quotaDaysByTimezone.get(timezone);
+  if (cachedDay && timeMs >= cachedDay.startTimeMs && timeMs < cachedDay.endTimeMs) {
+    return cachedDay;
+  }
+
+  const quotaDay = computeQuotaDay(timezone, now);
+  quotaDaysByTimezone.set(timezone, quotaDay);
+  return quotaDay;
 }
 
-export async function getUsage(database: Database, userId: string, now: DateTime): Promise<Usage> {
-  const profile = await database
-    .selectFrom('profiles')
-    .select('timezone')
-    .where('userId', '=', userId)
-    .executeTakeFirst();
-
-  const { day, resetsAt } = getQuotaDay(profile?.timezone ?? null, now);
-  const log = await database
-    .selectFrom('generationLogs')
-    .select('count')
-    .where('userId', '=', userId)
-    .where('day', '=', day)
-    .executeTakeFirst();
-  return { count: log?.count ?? 0, resetsAt };
+export function getUsage({ timezone, generationCounts }: AccountState, now: DateTime): Usage {
+  const { day, resetsAt } = getQuotaDay(timezone, now);
+  return { count: generationCounts?.[day] ?? 0, resetsAt };
 }

@@ -1,4 +1,10 @@
-import type { FastifyError, FastifyServerOptions } from 'fastify';
+import {
+  type FastifyError,
+  type FastifyReply,
+  type FastifyRequest,
+  type FastifyServerOptions,
+  LogController,
+} from 'fastify';
 
 import type { ServerConfig } from '../config.ts';
 
@@ -30,4 +36,19 @@ export function createLoggerOptions(
       }),
     },
   };
+}
+
+/** Logs a request once, when it ends. Fastify's default also logs its start. */
+export class SingleLineLogController extends LogController {
+  override incomingRequest(): void {}
+
+  override requestCompleted(
+    error: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const fields = { req: request, res: reply, responseTime: reply.elapsedTime };
+    if (error) reply.log.error({ ...fields, err: error }, 'request errored');
+    else reply.log.info(fields, 'request completed');
+  }
 }

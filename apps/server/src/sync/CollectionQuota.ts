@@ -1,19 +1,13 @@
 import type { Refusal } from '@creator-planner/core/api/sync';
 import { type Collection, MAX_RECORD_COUNTS } from '@creator-planner/core/records/collections';
-import { sql } from 'kysely';
 
 import type { Database } from '../database/connection.ts';
 
 import { createRefusal } from './parseWrites.ts';
-import { countRecords, type RecordRow, type StoredMetadata } from './recordQueries.ts';
+import { countRows, type RecordRow, type RowCounts, type StoredMetadata } from './recordQueries.ts';
 
 /** Records plus tombstones. Tombstones are never pruned, because a device may be offline for long. */
 const MAX_ID_COUNT = 200_000;
-
-interface RowCounts {
-  recordCount: number;
-  idCount: number;
-}
 
 /** Enforces an account's limits for one collection during one push. */
 export class CollectionQuota {
@@ -42,7 +36,7 @@ export class CollectionQuota {
     const addedIdCount = rows.filter((row) => row.id !== stored?.id).length;
     if (addedRecordCount === 0 && addedIdCount === 0) return null;
 
-    this.#counts ??= await this.#countRows();
+    this.#counts ??= await countRows(this.#transaction, this.#userId, this.#collection);
     const recordCount = this.#counts.recordCount + addedRecordCount;
     const idCount = this.#counts.idCount + addedIdCount;
 
@@ -53,17 +47,6 @@ export class CollectionQuota {
 
     this.#counts = { recordCount, idCount };
     return null;
-  }
-
-  async #countRows(): Promise<RowCounts> {
-    const recordCount = await countRecords(this.#transaction, this.#userId, this.#collection);
-    const { tombstoneCount } = await this.#transaction
-      .selectFrom('tombstones')
-      .select(sql<number>`count(*)`.as('tombstoneCount'))
-      .where('userId', '=', this.#userId)
-      .where('collection', '=', this.#collection)
-      .executeTakeFirstOrThrow();
-    return { recordCount, idCount: recordCount + tombstoneCount };
   }
 
   #createRefusal(limit: string): Refusal {

@@ -3,6 +3,7 @@ import { getDraftStatus } from '@creator-planner/core/drafts/derivedFields';
 import { sql } from 'kysely';
 
 import type { Database } from '../database/connection.ts';
+import { isAnyOf } from '../database/preparedStatements.ts';
 
 import { listIds } from './recordQueries.ts';
 import { incrementUserVersion } from './userVersion.ts';
@@ -29,7 +30,7 @@ async function cascadeDraftDeletes(
     .select('id')
     .where('userId', '=', userId)
     .where('collection', '=', 'drafts')
-    .where('id', 'in', candidateIds)
+    .where(isAnyOf('id', candidateIds))
     .execute();
   if (tombstones.length === 0) return;
 
@@ -41,7 +42,7 @@ async function cascadeDraftDeletes(
     await sql`
       with deleted as (
         delete from ${sql.table(collection)}
-        where user_id = ${userId} and draft_id = any(${draftIds})
+        where user_id = ${userId} and ${isAnyOf('draftId', draftIds)}
         returning user_id, id, updated_at, write_version, device_id, device_timestamps
       )
       insert into tombstones
@@ -58,7 +59,7 @@ async function cascadeDraftDeletes(
       version,
     })
     .where('userId', '=', userId)
-    .where('draftId', 'in', draftIds)
+    .where(isAnyOf('draftId', draftIds))
     .execute();
 }
 
@@ -71,7 +72,7 @@ async function updateDraftStatuses(
     .selectFrom('slots')
     .select(['draftId', 'posted'])
     .where('userId', '=', userId)
-    .where('id', 'in', draftIds)
+    .where(isAnyOf('id', draftIds))
     .execute();
 
   const idsByStatus = Map.groupBy(draftIds, (id) =>
@@ -82,7 +83,7 @@ async function updateDraftStatuses(
       .updateTable('drafts')
       .set({ status })
       .where('userId', '=', userId)
-      .where('id', 'in', ids)
+      .where(isAnyOf('id', ids))
       .execute();
   }
 }

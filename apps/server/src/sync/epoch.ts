@@ -8,16 +8,19 @@ import type { Database } from '../database/connection.ts';
  * Identifies the current history of the database. A physical restore, failover or crash recovery
  * empties the unlogged table, and a restore from a dump recomputes the materialized view.
  */
-export async function getEpoch(database: Database): Promise<string> {
-  const query = database
-    .selectFrom('databaseEpoch')
-    .select(sql<string>`id || '-' || (select id from database_instance)`.as('epoch'));
+export const EPOCH_EXPRESSION = `(
+  select id || '-' || (select id from database_instance) from database_epoch
+)`;
 
-  const row = await query.executeTakeFirst();
-  if (row) return row.epoch;
+/** Creates the epoch if the database has none. */
+export async function getEpoch(database: Database): Promise<string> {
+  const { epoch } = await database
+    .selectNoFrom(sql.raw<string | null>(EPOCH_EXPRESSION).as('epoch'))
+    .executeTakeFirstOrThrow();
+  if (epoch !== null) return epoch;
 
   await sql`insert into database_epoch default values on conflict do nothing`.execute(database);
-  return (await query.executeTakeFirstOrThrow()).epoch;
+  return getEpoch(database);
 }
 
 /** Throws `epoch_mismatch` if `cursor` refers to changes that this database does not have. */

@@ -3,13 +3,13 @@ import type { Change, PullResponse } from '@creator-planner/core/api/sync';
 import { getRecordKey } from '@creator-planner/core/records/collections';
 import { sql } from 'kysely';
 
+import type { AccountState } from '../auth/accountState.ts';
 import type { ServerContext } from '../context.ts';
 import type { Database } from '../database/connection.ts';
 import { getUsage } from '../generation/usage.ts';
 
 import { assertCursorIsValid, getEpoch } from './epoch.ts';
 import { selectRecords } from './recordQueries.ts';
-import { getUserVersion } from './userVersion.ts';
 
 const MAX_PAGE_CHANGE_COUNT = 250;
 /** A page ends with the record that takes its JSON past this length, in UTF-16 code units. */
@@ -25,6 +25,8 @@ function selectHeaders(snapshot: Database, userId: string, after: Cursor): Promi
     after.recordKey === null
       ? sql<boolean>`version > ${after.version}`
       : sql<boolean>`(version, ${recordKey}) > (${after.version}, ${after.recordKey})`;
+  // With a parameter as the limit, PostgreSQL would plan the query again for every pull.
+  const limit = sql.lit(MAX_PAGE_CHANGE_COUNT + 1);
 
   return snapshot
     .selectFrom('syncMetadata')
@@ -33,7 +35,7 @@ function selectHeaders(snapshot: Database, userId: string, after: Cursor): Promi
     .where(isAfterCursor)
     .orderBy('version')
     .orderBy(recordKey)
-    .limit(MAX_PAGE_CHANGE_COUNT + 1)
+    .limit(limit)
     .execute();
 }
 
@@ -48,7 +50,11 @@ function slicePage(headers: ChangeHeader[]): ChangeHeader[] {
   return pageHeaders;
 }
 
-async function readPage(snapshot: Database, userId: string, after: Cursor): Promise<Page> {
+async function readPage(
+  snapshot: Database,
+  { userId, version }: AccountState,
+  after: Cursor,
+): Promise<Page> {
   const headers = await selectHeaders(snapshot, userId, after);
   const pageHeaders = slicePage(headers);
   const hasMore = pageHeaders.length < headers.length;
@@ -60,34 +66,34 @@ async function readPage(snapshot: Database, userId: string, after: Cursor): Prom
     record: records.get(getRecordKey(header)) ?? null,
   }));
 
+  // The snapshot is later than `version`, so it can hold changes beyond it.
   const lastChange = changes.at(-1);
   const position =
     hasMore && lastChange
       ? { version: lastChange.version, recordKey: getRecordKey(lastChange) }
-      : { version: await getUserVersion(snapshot, userId), recordKey: null };
+      : { version: Math.max(version, lastChange?.version ?? 0), recordKey: null };
   return { changes, cursor: encodeCursor({ epoch: after.epoch, ...position }), hasMore };
 }
 
 export async function pullChanges(
   { database, getNow }: ServerContext,
-  userId: string,
+  account: AccountState,
   cursor: string | undefined,
 ): Promise<PullResponse> {
-  const epoch = await getEpoch(database);
-  const userVersion = await getUserVersion(database, userId);
-  const usage = await getUsage(database, userId, getNow());
+  const epoch = account.epoch ?? (await getEpoch(database));
+  const usage = getUsage(account, getNow());
 
   const after =
     cursor === undefined ? { epoch, version: 0, recordKey: null } : decodeCursor(cursor);
-  assertCursorIsValid(after, epoch, userVersion);
+  assertCursorIsValid(after, epoch, account.version);
 
-  if (after.version === userVersion && after.recordKey === null) {
+  if (after.version === account.version && after.recordKey === null) {
     return { changes: [], cursor: encodeCursor(after), hasMore: false, usage };
   }
 
   const page = await database
     .transaction()
     .setIsolationLevel('repeatable read')
-    .execute((snapshot) => readPage(snapshot, userId, after));
+    .execute((snapshot) => readPage(snapshot, account, after));
   return { ...page, usage };
 }

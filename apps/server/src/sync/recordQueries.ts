@@ -5,9 +5,10 @@ import {
   type RecordAddress,
   type SyncedRecord,
 } from '@creator-planner/core/records/collections';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../database/connection.ts';
+import { isAnyOf } from '../database/preparedStatements.ts';
 import type { SyncMetadata, Tables } from '../database/tables.ts';
 
 export type StoredMetadata = Tables['syncMetadata'];
@@ -15,6 +16,12 @@ export type StoredMetadata = Tables['syncMetadata'];
 /** A row to store. A null `record` is a tombstone. */
 export interface RecordRow extends SyncMetadata {
   record: SyncedRecord | null;
+}
+
+export interface RowCounts {
+  recordCount: number;
+  /** Records plus tombstones. */
+  idCount: number;
 }
 
 export const COLLECTION_TABLES = {
@@ -38,6 +45,11 @@ export function listIds(items: { id: string }[]): string[] {
   return items.map((item) => item.id);
 }
 
+/** A literal, so that the cached plan reads only this collection's part of `syncMetadata`. */
+function isInCollection(collection: Collection): RawBuilder<boolean> {
+  return sql`collection = ${sql.lit(collection)}`;
+}
+
 /** Returns the sync columns of the records and tombstones at `addresses`, by record key. */
 export async function selectMetadata(
   database: Database,
@@ -50,8 +62,8 @@ export async function selectMetadata(
       .selectFrom('syncMetadata')
       .selectAll()
       .where('userId', '=', userId)
-      .where('collection', '=', collection)
-      .where('id', '=', sql<string>`any(${listIds(group)})`)
+      .where(isInCollection(collection))
+      .where(isAnyOf('id', listIds(group)))
       .execute();
     for (const row of rows) metadataByKey.set(getRecordKey(row), row);
   }
@@ -69,22 +81,25 @@ export async function selectRecords(
     const columns = Object.keys(RECORD_SCHEMAS[collection].shape).map((name) => sql.ref(name));
     const { rows } = await sql<SyncedRecord>`
       select ${sql.join(columns)} from ${sql.table(COLLECTION_TABLES[collection])}
-      where user_id = ${userId} and id = any(${listIds(group)})
+      where user_id = ${userId} and ${isAnyOf('id', listIds(group))}
     `.execute(database);
     for (const row of rows) recordsByKey.set(getRecordKey({ collection, id: row.id }), row);
   }
   return recordsByKey;
 }
 
-export async function countRecords(
+export function countRows(
   database: Database,
   userId: string,
   collection: Collection,
-): Promise<number> {
-  const { recordCount } = await database
-    .selectFrom(COLLECTION_TABLES[collection])
-    .select(sql<number>`count(*)`.as('recordCount'))
+): Promise<RowCounts> {
+  return database
+    .selectFrom('syncMetadata')
+    .select([
+      sql<number>`count(*) filter (where not is_deleted)`.as('recordCount'),
+      sql<number>`count(*)`.as('idCount'),
+    ])
     .where('userId', '=', userId)
+    .where(isInCollection(collection))
     .executeTakeFirstOrThrow();
-  return recordCount;
 }

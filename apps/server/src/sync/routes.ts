@@ -20,7 +20,7 @@ export function registerSyncRoutes(server: TypedServer, context: ServerContext):
     response: { 200: pushResponseSchema, default: errorResponseSchema },
   };
   server.post('/v1/sync/push', { schema: pushSchema, bodyLimit: MAX_PUSH_BODY_BYTES }, (request) =>
-    pushWrites(context.database, request.userId, request.body),
+    pushWrites(context.database, request.account.userId, request.body),
   );
 
   const pullSchema = {
@@ -29,6 +29,6 @@ export function registerSyncRoutes(server: TypedServer, context: ServerContext):
     response: { 200: pullResponseSchema, default: errorResponseSchema },
   };
   server.get('/v1/sync/pull', { schema: pullSchema }, (request) =>
-    pullChanges(context, request.userId, request.query.cursor),
+    pullChanges(context, request.account, request.query.cursor),
   );
 }

@@ -1,72 +1,56 @@
-import type { Collection } from '@creator-planner/core/records/collections';
-import { sql } from 'kysely';
+import { type Collection, RECORD_SCHEMAS } from '@creator-planner/core/records/collections';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../database/connection.ts';
+import { isAnyOf } from '../database/preparedStatements.ts';
 
 import { COLLECTION_TABLES, groupByCollection, listIds, type RecordRow } from './recordQueries.ts';
 
-// pg sends an array as a PostgreSQL array, so the value of a jsonb column is serialized first.
-const JSON_COLUMNS = new Set(['slides', 'script', 'improvements', 'deviceTimestamps']);
+/** Values by column name. */
+type TableRow = Record<string, unknown>;
 
-/** `rows` must not be empty, and all rows must have the same keys. */
-async function upsertRows(
-  transaction: Database,
-  table: string,
-  keyColumns: string[],
-  rows: Record<string, unknown>[],
-): Promise<void> {
-  const columns = Object.keys(rows[0] ?? {});
-  const tuples = rows.map((row) => {
-    const values = columns.map((name) =>
-      JSON_COLUMNS.has(name) ? JSON.stringify(row[name]) : row[name],
-    );
-    return sql`(${sql.join(values)})`;
+function getColumnName(fieldName: string): string {
+  return fieldName.replace(/[A-Z]/g, '_$&').toLowerCase();
+}
+
+function getSyncColumns(row: RecordRow): TableRow {
+  return {
+    user_id: row.userId,
+    id: row.id,
+    updated_at: row.updatedAt,
+    version: row.version,
+    write_version: row.writeVersion,
+    device_id: row.deviceId,
+    device_timestamps: row.deviceTimestamps,
+  };
+}
+
+function createTableRows(collection: Collection, rows: RecordRow[]): TableRow[] {
+  const fieldNames = Object.keys(RECORD_SCHEMAS[collection].shape);
+  const columnNames = new Map(fieldNames.map((name) => [name, getColumnName(name)]));
+
+  return rows.map((row) => {
+    const fields: Record<string, unknown> = row.record ?? {};
+    const tableRow = getSyncColumns(row);
+    for (const [fieldName, columnName] of columnNames) tableRow[columnName] = fields[fieldName];
+    tableRow.json_length = JSON.stringify(fields).length;
+    return tableRow;
   });
-  const assignments = columns.map((name) => sql`${sql.ref(name)} = excluded.${sql.ref(name)}`);
-
-  await sql`
-    insert into ${sql.table(table)} (${sql.join(columns.map((name) => sql.ref(name)))})
-    values ${sql.join(tuples)}
-    on conflict (${sql.join(keyColumns.map((name) => sql.ref(name)))})
-    do update set ${sql.join(assignments)}
-  `.execute(transaction);
 }
 
-async function storeRecords(
-  transaction: Database,
-  userId: string,
-  collection: Collection,
-  rows: RecordRow[],
-): Promise<void> {
-  const values = rows.map(({ record, collection: _collection, ...metadata }) => ({
-    ...record,
-    ...metadata,
-    jsonLength: JSON.stringify(record).length,
-  }));
-  await upsertRows(transaction, COLLECTION_TABLES[collection], ['userId', 'id'], values);
+/** `rows` must not be empty, and must all have the same columns. They are sent as one parameter. */
+function buildUpsert(table: string, rows: TableRow[]): RawBuilder<unknown> {
+  const columnNames = Object.keys(rows[0] ?? {});
+  const columns = sql.raw(columnNames.join());
+  const excludedColumns = sql.raw(columnNames.map((name) => `excluded.${name}`).join());
 
-  await transaction
-    .deleteFrom('tombstones')
-    .where('userId', '=', userId)
-    .where('collection', '=', collection)
-    .where('id', 'in', listIds(rows))
-    .execute();
-}
-
-async function storeTombstones(
-  transaction: Database,
-  userId: string,
-  collection: Collection,
-  rows: RecordRow[],
-): Promise<void> {
-  const values = rows.map(({ record: _record, ...metadata }) => metadata);
-  await upsertRows(transaction, 'tombstones', ['userId', 'collection', 'id'], values);
-
-  await transaction
-    .deleteFrom(COLLECTION_TABLES[collection])
-    .where('userId', '=', userId)
-    .where('id', 'in', listIds(rows))
-    .execute();
+  return sql`
+    insert into ${sql.table(table)} (${columns})
+    select ${columns}
+    from jsonb_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)})
+    on conflict on constraint ${sql.id(`${table}_pkey`)}
+    do update set (${columns}) = (${excludedColumns})
+  `;
 }
 
 /** Stores rows so that each key exists either in its collection's table or in `tombstones`. */
@@ -76,9 +60,23 @@ export async function storeRows(
   rows: RecordRow[],
 ): Promise<void> {
   for (const [collection, group] of groupByCollection(rows.filter((row) => row.record))) {
-    await storeRecords(transaction, userId, collection, group);
+    await sql`
+      with deleted as (
+        delete from tombstones
+        where user_id = ${userId} and collection = ${collection} and ${isAnyOf('id', listIds(group))}
+      )
+      ${buildUpsert(COLLECTION_TABLES[collection], createTableRows(collection, group))}
+    `.execute(transaction);
   }
+
   for (const [collection, group] of groupByCollection(rows.filter((row) => !row.record))) {
-    await storeTombstones(transaction, userId, collection, group);
+    const tombstones = group.map((row) => ({ ...getSyncColumns(row), collection }));
+    await sql`
+      with deleted as (
+        delete from ${sql.table(COLLECTION_TABLES[collection])}
+        where user_id = ${userId} and ${isAnyOf('id', listIds(group))}
+      )
+      ${buildUpsert('tombstones', tombstones)}
+    `.execute(transaction);
   }
 }

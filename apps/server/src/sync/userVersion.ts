@@ -17,12 +17,3 @@ export async function incrementUserVersion(transaction: Database, userId: string
   if (!user) throw createUnauthorizedError();
   return user.version;
 }
-
-export async function getUserVersion(database: Database, userId: string): Promise<number> {
-  const user = await database
-    .selectFrom('users')
-    .select('version')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow(createUnauthorizedError);
-  return user.version;
-}

@@ -37,6 +37,6 @@ export function registerTrendRoutes(server: TypedServer, context: ServerContext)
     },
   };
   server.get('/v1/trends', { schema: feedSchema, onSend: applyEtag }, (request) =>
-    selectFeed(context.database, request.userId, context.getNow()),
+    selectFeed(context.database, request.account.userId, context.getNow()),
   );
 }

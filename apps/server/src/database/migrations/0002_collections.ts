@@ -30,6 +30,11 @@ const COLLECTION_TABLES = {
   audits: 'audits',
 };
 
+// Most accounts have few rows, so the planner would find ids by reading all rows of the account.
+// This statistic makes it assume 1,000 rows per account, for which it looks each id up.
+const LARGE_ACCOUNT_STATISTIC = 'alter column user_id set (n_distinct = -0.001)';
+const LARGE_TABLES = ['drafts', 'ideas', 'slots', 'library_items', 'audits', 'tombstones'];
+
 const TABLE_DEFINITIONS = `
   create table profiles (
     ${SYNC_COLUMNS},
@@ -143,6 +148,9 @@ const TABLE_DEFINITIONS = `
 
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql.raw(TABLE_DEFINITIONS).execute(database);
+  for (const table of LARGE_TABLES) {
+    await sql.raw(`alter table ${table} ${LARGE_ACCOUNT_STATISTIC}`).execute(database);
+  }
 
   const selects = [`select collection, ${SYNC_COLUMN_NAMES}, true as is_deleted from tombstones`];
   for (const [collection, table] of Object.entries(COLLECTION_TABLES)) {

@@ -13,7 +13,7 @@ import { sql } from 'kysely';
 
 import type { ServerContext } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
-import { countRecords } from '../../sync/recordQueries.ts';
+import { countRows } from '../../sync/recordQueries.ts';
 import { storeRows } from '../../sync/storeRows.ts';
 import { incrementUserVersion } from '../../sync/userVersion.ts';
 
@@ -22,7 +22,8 @@ function createMissingDraftError(): ApiError {
 }
 
 async function assertAuditCapacity(database: Database, userId: string): Promise<void> {
-  if ((await countRecords(database, userId, 'audits')) < MAX_RECORD_COUNTS.audits) return;
+  const { recordCount } = await countRows(database, userId, 'audits');
+  if (recordCount < MAX_RECORD_COUNTS.audits) return;
 
   const message = `collection audits is limited to ${MAX_RECORD_COUNTS.audits} records`;
   throw new ApiError({ code: 'too_large', message });

@@ -1,5 +1,6 @@
 import type { DraftContent } from '../records/draft.ts';
 
+import { type PostSegments, splitPostSegments } from './postSegments.ts';
 import { findAngleBrackets } from './rules/angleBrackets.ts';
 import { findCutHook } from './rules/cutHook.ts';
 import { findMissingCallToAction } from './rules/missingCallToAction.ts';
@@ -13,7 +14,7 @@ import { findUnfilledPlaceholder } from './rules/unfilledPlaceholder.ts';
 import { findUntappableLink } from './rules/untappableLink.ts';
 import type { Tip } from './tip.ts';
 
-const RULES: ((content: DraftContent) => Tip | null)[] = [
+const RULES: ((content: DraftContent, segments: PostSegments) => Tip | null)[] = [
   findUnfilledPlaceholder,
   findAngleBrackets,
   findTooManyBytes,
@@ -32,5 +33,6 @@ const RULES: ((content: DraftContent) => Tip | null)[] = [
  * keystroke, so each rule must take linear time.
  */
 export function findTips(content: DraftContent): Tip[] {
-  return RULES.flatMap((findTip) => findTip(content) ?? []);
+  const segments = splitPostSegments(content);
+  return RULES.flatMap((findTip) => findTip(content, segments) ?? []);
 }

@@ -1,13 +1,18 @@
 import { splitHashtagBlock, type PostFields } from '../drafts/postText.ts';
-import { listSegmentTexts, splitTextSegments } from '../preview/textSegments.ts';
+import { splitTextSegments } from '../preview/textSegments.ts';
 
-export function listHashtags({ hook, body, cta }: PostFields): string[] {
-  return [hook, body, cta].flatMap((text) => listSegmentTexts(text, 'hashtag'));
+import { type PostSegments, splitPostSegments } from './postSegments.ts';
+
+export function listHashtags({ hook, body, cta }: PostSegments): string[] {
+  return hook
+    .concat(body, cta)
+    .filter((segment) => segment.kind === 'hashtag')
+    .map((segment) => segment.text);
 }
 
 /** The distinct hashtags of a post in lower case, because the platforms ignore case. */
-export function getDistinctHashtags(fields: PostFields): Set<string> {
-  return new Set(listHashtags(fields).map((hashtag) => hashtag.toLowerCase()));
+export function getDistinctHashtags(segments: PostSegments): Set<string> {
+  return new Set(listHashtags(segments).map((hashtag) => hashtag.toLowerCase()));
 }
 
 /**
@@ -17,7 +22,7 @@ export function getDistinctHashtags(fields: PostFields): Set<string> {
  */
 export function pruneHashtagBlock(fields: PostFields, maxCount = Infinity): string | null {
   const { prose, hashtagBlock } = splitHashtagBlock(fields.body);
-  const keptHashtags = getDistinctHashtags({ ...fields, body: prose });
+  const keptHashtags = getDistinctHashtags(splitPostSegments({ ...fields, body: prose }));
   if (keptHashtags.size > maxCount) return null;
 
   let prunedBlock = '';

@@ -1,12 +1,13 @@
 import type { PostFields } from '../../drafts/postText.ts';
 import { formatList, quoteText } from '../messageText.ts';
 import { listHashtags, pruneHashtagBlock } from '../postHashtags.ts';
+import { splitPostSegments } from '../postSegments.ts';
 import type { Tip } from '../tip.ts';
 
-function listRepeatedHashtags(fields: PostFields): string[] {
+function listRepeatedHashtags(hashtags: string[]): string[] {
   const firstSpellings = new Map<string, string>();
   const repeatedHashtags = new Set<string>();
-  for (const hashtag of listHashtags(fields)) {
+  for (const hashtag of hashtags) {
     const firstSpelling = firstSpellings.get(hashtag.toLowerCase());
     if (firstSpelling === undefined) firstSpellings.set(hashtag.toLowerCase(), hashtag);
     else repeatedHashtags.add(firstSpelling);
@@ -14,8 +15,11 @@ function listRepeatedHashtags(fields: PostFields): string[] {
   return [...repeatedHashtags];
 }
 
-export function findRepeatedHashtags(fields: PostFields): Tip | null {
-  const repeatedHashtags = listRepeatedHashtags(fields);
+export function findRepeatedHashtags(
+  fields: PostFields,
+  segments = splitPostSegments(fields),
+): Tip | null {
+  const repeatedHashtags = listRepeatedHashtags(listHashtags(segments));
   if (repeatedHashtags.length === 0) return null;
 
   const body = pruneHashtagBlock(fields);

@@ -1,6 +1,7 @@
 import type { PostFields } from '../../drafts/postText.ts';
 import { PLATFORM_NAMES, type Platform } from '../../platforms.ts';
 import { getDistinctHashtags, pruneHashtagBlock } from '../postHashtags.ts';
+import { splitPostSegments } from '../postSegments.ts';
 import type { Tip } from '../tip.ts';
 
 /** The Instagram and TikTok apps refuse further hashtags. YouTube then ignores all of them. */
@@ -11,9 +12,12 @@ const MAX_HASHTAG_COUNTS: Record<Platform, number> = {
   linkedin: Infinity,
 };
 
-export function findTooManyHashtags(fields: PostFields): Tip | null {
+export function findTooManyHashtags(
+  fields: PostFields,
+  segments = splitPostSegments(fields),
+): Tip | null {
   const maxCount = MAX_HASHTAG_COUNTS[fields.platform];
-  const hashtagCount = getDistinctHashtags(fields).size;
+  const hashtagCount = getDistinctHashtags(segments).size;
   if (hashtagCount <= maxCount) return null;
 
   const body = pruneHashtagBlock(fields, maxCount);

@@ -1,8 +1,8 @@
 import { buildFullPostText, type PostFields } from '../../drafts/postText.ts';
 import { PLATFORM_NAMES, type Platform } from '../../platforms.ts';
-import { listSegmentTexts } from '../../preview/textSegments.ts';
 import { isEnglish } from '../language.ts';
 import { formatList, quoteText } from '../messageText.ts';
+import { splitPostSegments } from '../postSegments.ts';
 import type { Tip, TipFix } from '../tip.ts';
 
 interface FieldLink {
@@ -36,11 +36,14 @@ function createLinkInBioFix(fields: PostFields, { field, url }: FieldLink): TipF
   return { label: 'Say “link in bio”', changes: { [field]: fixedText } };
 }
 
-export function findUntappableLink(fields: PostFields): Tip | null {
+export function findUntappableLink(
+  fields: PostFields,
+  segments = splitPostSegments(fields),
+): Tip | null {
   const links = FIELDS_WITHOUT_TAPPABLE_LINKS[fields.platform].flatMap((field) =>
-    listSegmentTexts(fields[field], 'link')
-      .filter((url) => !COMPANY_NAME_PATTERN.test(url))
-      .map((url) => ({ field, url })),
+    segments[field]
+      .filter(({ kind, text }) => kind === 'link' && !COMPANY_NAME_PATTERN.test(text))
+      .map(({ text }) => ({ field, url: text })),
   );
   const [firstLink] = links;
   if (!firstLink) return null;

@@ -1,6 +1,7 @@
-/** An in-memory `KeyValueStorage`. */
-export function createMemoryStorage() {
-  const values = new Map();
+import type { KeyValueStorage } from '@creator-planner/sync/storage/keyValueStorage';
+
+export function createMemoryStorage(): KeyValueStorage {
+  const values = new Map<string, string>();
   return {
     getString: (key) => values.get(key),
     set: (key, value) => void values.set(key, value),

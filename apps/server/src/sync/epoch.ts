@@ -11,12 +11,11 @@ import type { Database } from '../database/connection.ts';
 export const EPOCH_EXPRESSION = `(
   select id || '-' || (select id from database_instance) from database_epoch
 )`;
+export const EPOCH_COLUMN = sql.raw<string | null>(EPOCH_EXPRESSION).as('epoch');
 
 /** Creates the epoch if the database has none. */
 export async function getEpoch(database: Database): Promise<string> {
-  const { epoch } = await database
-    .selectNoFrom(sql.raw<string | null>(EPOCH_EXPRESSION).as('epoch'))
-    .executeTakeFirstOrThrow();
+  const { epoch } = await database.selectNoFrom(EPOCH_COLUMN).executeTakeFirstOrThrow();
   if (epoch !== null) return epoch;
 
   await sql`insert into database_epoch default values on conflict do nothing`.execute(database);
@@ -24,7 +23,11 @@ export async function getEpoch(database: Database): Promise<string> {
 }
 
 /** Throws `epoch_mismatch` if `cursor` refers to changes that this database does not have. */
-export function assertCursorIsValid(cursor: Cursor, epoch: string, userVersion: number): void {
+export function assertCursorIsValid(
+  cursor: Cursor,
+  epoch: string | null,
+  userVersion: number,
+): void {
   if (cursor.epoch === epoch && cursor.version <= userVersion) return;
   throw new ApiError({
     code: 'epoch_mismatch',

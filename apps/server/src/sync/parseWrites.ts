@@ -8,6 +8,8 @@ import {
 import { getRecordKey, RECORD_SCHEMAS } from '@creator-planner/core/records/collections';
 import type * as z from 'zod';
 
+import { getJsonLength } from './jsonLength.ts';
+
 export function createRefusal(reason: RefusalReason, message: string): Refusal {
   return { status: 'refused', reason, message };
 }
@@ -31,7 +33,7 @@ function parseWrite(input: unknown): Write | Refusal {
   const parsed = RECORD_SCHEMAS[collection].safeParse({ ...record, id, updatedAt });
   if (!parsed.success) return createRefusal('invalid', describeFirstIssue(parsed.error));
 
-  if (JSON.stringify(parsed.data).length > MAX_PUSH_LENGTH) {
+  if (getJsonLength(parsed.data) > MAX_PUSH_LENGTH) {
     return createRefusal('too_large', `record exceeds ${MAX_PUSH_LENGTH} characters as JSON`);
   }
   return { ...envelope.data, record: parsed.data };

@@ -4,6 +4,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/connection.ts';
 import { isAnyOf } from '../database/preparedStatements.ts';
 
+import { getJsonLength } from './jsonLength.ts';
 import { COLLECTION_TABLES, groupByCollection, listIds, type RecordRow } from './recordQueries.ts';
 
 /** Values by column name. */
@@ -33,7 +34,7 @@ function createTableRows(collection: Collection, rows: RecordRow[]): TableRow[] 
     const fields: Record<string, unknown> = row.record ?? {};
     const tableRow = getSyncColumns(row);
     for (const [fieldName, columnName] of columnNames) tableRow[columnName] = fields[fieldName];
-    tableRow.json_length = JSON.stringify(fields).length;
+    tableRow.json_length = getJsonLength(fields);
     return tableRow;
   });
 }

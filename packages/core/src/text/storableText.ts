@@ -8,12 +8,12 @@ export interface Bounds {
   max: number;
 }
 
-// With the `u` flag this range matches a surrogate only when it is not part of a pair.
-const LONE_SURROGATE_PATTERN = /[\uD800-\uDFFF]/gu;
+// With the `u` flag the range matches a surrogate only when it is not part of a pair.
+const UNSTORABLE_PATTERN = /[\0\uD800-\uDFFF]/gu;
 
 /** Removes U+0000 and replaces lone surrogates, neither of which PostgreSQL can store. */
 export function sanitizeText(text: string): string {
-  return text.replaceAll('\0', '').replace(LONE_SURROGATE_PATTERN, '\uFFFD');
+  return text.replace(UNSTORABLE_PATTERN, (character) => (character === '\0' ? '' : '\uFFFD'));
 }
 
 export function createTextSchema({
@@ -27,7 +27,10 @@ export function createTextSchema({
       error: `length must be from ${min} to ${max}`,
       abort: true,
     })
-    .refine((text) => sanitizeText(text) === text, 'must not contain U+0000 or a lone surrogate')
+    .refine(
+      (text) => text.search(UNSTORABLE_PATTERN) === -1,
+      'must not contain U+0000 or a lone surrogate',
+    )
     .meta({ minLength: min, maxLength: max });
 }
 

@@ -1,8 +1,21 @@
+import { setImmediate } from 'node:timers/promises';
+
 import type { LanguageModelMiddleware } from '@ai-sdk/core';
 
 /** Covers the JSON syntax before the first word, so that batching never delays that word. */
 const UNBATCHED_LENGTH = 40;
 const BATCH_INTERVAL_MS = 100;
+
+let lastTurn: Promise<void> = Promise.resolve();
+
+/**
+ * Resumes one caller per iteration of the event loop. A request needs about ten iterations to reach
+ * its first text, and on a busy process each would otherwise parse the backlog of every stream.
+ */
+function waitForTurn(): Promise<void> {
+  lastTurn = lastTurn.then(() => setImmediate());
+  return lastTurn;
+}
 
 /**
  * Merges consecutive text deltas. `streamText` parses the whole output again for each delta, which
@@ -13,17 +26,16 @@ export const deltaBatchingMiddleware: LanguageModelMiddleware = {
     const { stream, ...result } = await doStream();
     let batch: { type: 'text-delta'; id: string; delta: string } | null = null;
     let totalLength = 0;
-    let flushTimeMs = 0;
+    let batchStartTimeMs = 0;
 
     function flushBatch(controller: TransformStreamDefaultController): void {
       if (batch) controller.enqueue(batch);
       batch = null;
-      flushTimeMs = performance.now();
     }
 
     const batchedStream: typeof stream = stream.pipeThrough(
       new TransformStream({
-        transform(part, controller): void {
+        async transform(part, controller): Promise<void> {
           if (part.type !== 'text-delta') {
             flushBatch(controller);
             controller.enqueue(part);
@@ -34,8 +46,13 @@ export const deltaBatchingMiddleware: LanguageModelMiddleware = {
           batch = { ...part, delta: (batch?.delta ?? '') + part.delta };
           totalLength += part.delta.length;
 
-          const isDue = performance.now() - flushTimeMs >= BATCH_INTERVAL_MS;
-          if (isDue || totalLength <= UNBATCHED_LENGTH) flushBatch(controller);
+          if (totalLength <= UNBATCHED_LENGTH) {
+            flushBatch(controller);
+          } else if (performance.now() - batchStartTimeMs >= BATCH_INTERVAL_MS) {
+            flushBatch(controller);
+            await waitForTurn();
+            batchStartTimeMs = performance.now();
+          }
         },
         flush: flushBatch,
       }),

@@ -13,11 +13,12 @@ export type OutputType = (typeof OUTPUT_TYPES)[number];
 export const TONES = ['my_voice', 'playful', 'expert', 'bold', 'warm', 'story'] as const;
 export type Tone = (typeof TONES)[number];
 
+export const MAX_HOOK_COUNT = 5;
 export const INSTRUCTION_LENGTH: Bounds = { min: 0, max: 200 };
 
 /** `slides` and `script` are empty unless requested. The other fields are always written. */
 export const buildOutputSchema = z.object({
-  hooks: z.array(fieldTextSchema).min(1).max(5),
+  hooks: z.array(fieldTextSchema).min(1).max(MAX_HOOK_COUNT),
   caption: fieldTextSchema,
   cta: fieldTextSchema,
   slides: draftContentSchema.shape.slides,

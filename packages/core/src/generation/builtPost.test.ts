@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { buildOutputSchema } from './build.ts';
+import { buildOutputSchema, MAX_HOOK_COUNT } from './build.ts';
 import {
   applyRevision,
   completeBuiltPost,
@@ -20,6 +20,12 @@ test('a partial output past the limits of a draft is completed to a valid output
   };
 
   expect(buildOutputSchema.safeParse(completeBuiltPost(partial)).success).toBe(true);
+});
+
+test('hooks past the limit are omitted', () => {
+  const hooks = Array(MAX_HOOK_COUNT + 1).fill('Hook');
+
+  expect(completeBuiltPost({ hooks }).hooks).toHaveLength(MAX_HOOK_COUNT);
 });
 
 test('a section that has no text yet is omitted', () => {

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { getSpokenSeconds } from '../script/scriptTiming.ts';
+import { findTooManyHashtags } from '../tips/rules/tooManyHashtags.ts';
 
 import { buildShotListText, completeInstagramPost, convertInstagramPost } from './instagramPost.ts';
 
@@ -9,6 +10,12 @@ const shot = { visual: 'Wide (from the door): you stretch', text: '', seconds: 3
 
 test('the first five hashtags are selected', () => {
   expect(completeInstagramPost({ hashtags }).selectedHashtags).toEqual(hashtags.slice(0, 5));
+});
+
+test('the default selection does not raise the tip about too many hashtags', () => {
+  const content = convertInstagramPost(completeInstagramPost({ hashtags }), 'reel');
+
+  expect(findTooManyHashtags(content)).toBeNull();
 });
 
 test('repeated and unfinished hashtags of a partial output are omitted', () => {

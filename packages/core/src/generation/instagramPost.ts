@@ -1,4 +1,5 @@
 import type { PartialOutput } from '../api/generation.ts';
+import { MAX_HASHTAG_COUNTS } from '../drafts/hashtagLimits.ts';
 import {
   type DraftContent,
   MAX_SCRIPT_SECTION_COUNT,
@@ -20,8 +21,6 @@ import {
   type PostParts,
 } from './partialPost.ts';
 
-export const MAX_INSTAGRAM_HASHTAG_COUNT = 5;
-
 /** An `ig_lab` output as the creator has picked and edited it. */
 export interface InstagramPost extends IgLabOutput, PostParts {
   selectedHashtags: string[];
@@ -40,7 +39,7 @@ export function completeInstagramPost(
     hashtags,
     selectedHashtags:
       selection.selectedHashtags?.filter((hashtag) => hashtags.includes(hashtag)) ??
-      hashtags.slice(0, MAX_INSTAGRAM_HASHTAG_COUNT),
+      hashtags.slice(0, MAX_HASHTAG_COUNTS.instagram),
     shots: (partial.shots ?? [])
       .map((shot) => ({
         visual: shot?.visual ?? '',

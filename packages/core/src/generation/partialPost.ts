@@ -1,14 +1,12 @@
 import type { PartialOutput } from '../api/generation.ts';
 import { MAX_SECTION_SECONDS, MAX_SLIDE_COUNT } from '../records/draft.ts';
 
-import type { BuildOutput } from './build.ts';
+import { type BuildOutput, MAX_HOOK_COUNT } from './build.ts';
 
 /** The fields that `build` and `ig_lab` both write, and the index of the selected hook. */
 export interface PostParts extends Omit<BuildOutput, 'script'> {
   hookIndex: number;
 }
-
-const MAX_HOOK_COUNT = 5;
 
 export function listWrittenTexts(texts: (string | undefined)[] = []): string[] {
   return texts.flatMap((text) => (text ? [text] : []));

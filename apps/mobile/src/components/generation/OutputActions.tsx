@@ -7,7 +7,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../data/account/AccountContext.ts';
-import { type NewLibraryItem, saveToLibrary } from '../../data/library/libraryActions.ts';
+import {
+  isInLibrary,
+  type NewLibraryItem,
+  saveToLibrary,
+} from '../../data/library/libraryActions.ts';
 import { useStoreValue } from '../../data/useRecords.ts';
 import { useSharing } from '../../data/useSharing.ts';
 import { Button } from '../../ui/Button.tsx';
@@ -15,7 +19,6 @@ import type { IconSource } from '../../ui/Icon.tsx';
 import type { TouchableProps } from '../../ui/Touchable.tsx';
 import { useIsCompactLayout } from '../../ui/useIsCompactLayout.ts';
 
-import { isInLibrary } from './isInLibrary.ts';
 import type { OutputSource } from './outputSource.ts';
 
 export interface CardContent {

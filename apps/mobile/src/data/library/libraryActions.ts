@@ -31,12 +31,13 @@ export function deleteLibraryItem(
   deleteWithUndo(store, { collection: 'library', ids: [id], message });
 }
 
+export function isInLibrary(store: RecordStore, { kind, text }: NewLibraryItem): boolean {
+  return store.listRecords('library').some((item) => item.kind === kind && item.text === text);
+}
+
 /** Saves the items that the Library does not hold yet, and confirms with a toast. */
 export function saveToLibrary(account: Account, items: NewLibraryItem[]): void {
-  const savedItems = account.store.listRecords('library');
-  const newItems = items.filter(
-    ({ kind, text }) => !savedItems.some((saved) => saved.kind === kind && saved.text === text),
-  );
+  const newItems = items.filter((item) => !isInLibrary(account.store, item));
 
   for (const item of newItems) createLibraryItem(account, item);
   showToast({ message: newItems.length > 0 ? 'Saved to Library' : 'Already in your Library' });

@@ -144,6 +144,15 @@ test('a hook is saved to the Library as a hook', async () => {
   ]);
 });
 
+test('a hook that is in the Library is not saved again', async () => {
+  await launchWithCards();
+  await pressButton('Save hook to Library');
+
+  await pressButton('Saved hook to Library');
+
+  expect(await screen.findByText('Already in your Library')).toBeOnTheScreen();
+});
+
 test('other cards are saved as frameworks, tagged with their type', async () => {
   await launchWithCards('Carousel', 'Script');
   const types = ['caption', 'carousel', 'script'];

@@ -1,16 +1,9 @@
+import { MAX_HASHTAG_COUNTS } from '../../drafts/hashtagLimits.ts';
 import type { PostFields } from '../../drafts/postText.ts';
-import { PLATFORM_NAMES, type Platform } from '../../platforms.ts';
+import { PLATFORM_NAMES } from '../../platforms.ts';
 import { getDistinctHashtags, pruneHashtagBlock } from '../postHashtags.ts';
 import { splitPostSegments } from '../postSegments.ts';
 import type { Tip } from '../tip.ts';
-
-/** The Instagram and TikTok apps refuse further hashtags. YouTube then ignores all of them. */
-const MAX_HASHTAG_COUNTS: Record<Platform, number> = {
-  instagram: 5,
-  tiktok: 5,
-  youtube: 60,
-  linkedin: Infinity,
-};
 
 export function findTooManyHashtags(
   fields: PostFields,

@@ -1,7 +1,5 @@
-import {
-  type InstagramPost,
-  MAX_INSTAGRAM_HASHTAG_COUNT,
-} from '@creator-planner/core/generation/instagramPost';
+import { MAX_HASHTAG_COUNTS } from '@creator-planner/core/drafts/hashtagLimits';
+import type { InstagramPost } from '@creator-planner/core/generation/instagramPost';
 import { toggleOption } from '@creator-planner/core/generation/toggleOption';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
@@ -17,10 +15,10 @@ export function HashtagCard({ source }: FieldsCardProps<InstagramPost>): ReactNo
   const hashtags = useOutputField(source, 'hashtags');
   const selectedHashtags = useOutputField(source, 'selectedHashtags');
 
-  const excessCount = selectedHashtags.length - MAX_INSTAGRAM_HASHTAG_COUNT;
+  const excessCount = selectedHashtags.length - MAX_HASHTAG_COUNTS.instagram;
   const warningText =
     excessCount > 0
-      ? `Instagram allows ${MAX_INSTAGRAM_HASHTAG_COUNT}. Remove ${excessCount} before you post.`
+      ? `Instagram allows ${MAX_HASHTAG_COUNTS.instagram}. Remove ${excessCount} before you post.`
       : null;
   useAnnouncement(warningText);
 

@@ -4,11 +4,14 @@ import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 
-import { isInLibrary } from '../../../components/generation/isInLibrary.ts';
 import { type OutputSource, useOutputField } from '../../../components/generation/outputSource.ts';
 import { markResultSaved } from '../../../components/generation/toolState.ts';
 import { useAccount } from '../../../data/account/AccountContext.ts';
-import { type NewLibraryItem, saveToLibrary } from '../../../data/library/libraryActions.ts';
+import {
+  isInLibrary,
+  type NewLibraryItem,
+  saveToLibrary,
+} from '../../../data/library/libraryActions.ts';
 import { useStoreValue } from '../../../data/useRecords.ts';
 import { Button } from '../../../ui/Button.tsx';
 

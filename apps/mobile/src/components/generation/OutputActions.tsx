@@ -28,6 +28,8 @@ export interface CardContent {
   text: string;
   /** Without it the card has no Save action. */
   libraryKind?: 'hook' | 'framework';
+  /** Saved as the item's first line. Omit it for text that is posted, as Insert would include it. */
+  libraryTitle?: string;
 }
 
 interface OutputActionsProps {
@@ -37,13 +39,19 @@ interface OutputActionsProps {
   isRegenerateDisabled?: boolean;
 }
 
-/** A framework is tagged with its type, and starts with the topic, which becomes its title. */
-function createItem({ name, source, text, libraryKind }: CardContent): NewLibraryItem {
-  const { platform, topic } = source;
+/** A framework is tagged with the card's name. */
+function buildLibraryItem({
+  name,
+  source,
+  text,
+  libraryKind,
+  libraryTitle,
+}: CardContent): NewLibraryItem {
+  const { platform } = source;
   if (libraryKind === 'hook') return { kind: 'hook', text, tags: [], platform };
 
-  const title = topic.replace(/\s+/g, ' ');
-  return { kind: 'framework', text: `${title}\n${text}`, tags: [name.toLowerCase()], platform };
+  const titleLine = libraryTitle ? `${libraryTitle.replace(/\s+/g, ' ')}\n` : '';
+  return { kind: 'framework', text: titleLine + text, tags: [name.toLowerCase()], platform };
 }
 
 function CardAction({
@@ -62,7 +70,7 @@ export function OutputActions({
 }: OutputActionsProps): ReactNode {
   const account = useAccount();
   const { copyText } = useSharing();
-  const libraryItem = createItem(content);
+  const libraryItem = buildLibraryItem(content);
   const isSaved = useStoreValue((store) => isInLibrary(store, libraryItem));
 
   const noun = content.name.toLowerCase();

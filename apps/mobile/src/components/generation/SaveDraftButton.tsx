@@ -1,4 +1,5 @@
 import { hashDraftContent } from '@creator-planner/core/drafts/draftContent';
+import { hasEditsOutsideDraft } from '@creator-planner/core/generation/outputTexts';
 import type { DraftContent } from '@creator-planner/core/records/draft';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
@@ -18,7 +19,7 @@ interface SaveDraftButtonProps<Task extends ToolTask, Output> {
   isDisabled: boolean;
 }
 
-export function SaveDraftButton<Task extends ToolTask, Output>({
+export function SaveDraftButton<Task extends ToolTask, Output extends object>({
   tool,
   getContent,
   isDisabled,
@@ -31,8 +32,12 @@ export function SaveDraftButton<Task extends ToolTask, Output>({
   const isSaved = useRecord('drafts', savedDraftId) !== undefined;
 
   function saveDraft(): void {
-    markResultSaved(localStore, tool);
-    openDraft(getContent());
+    const content = getContent();
+    const { result } = localStore.getValue(tool.state);
+    const hasOmittedEdits = result !== null && hasEditsOutsideDraft(result, content);
+
+    markResultSaved(localStore, tool, { hasOmittedEdits });
+    openDraft(content);
   }
 
   return (

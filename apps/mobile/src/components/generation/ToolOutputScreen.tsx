@@ -87,6 +87,12 @@ export function ToolOutputScreen<Task extends ToolTask, Output extends object>(
   const isRunning = generation.isRunning || Boolean(revision?.isRunning);
   const isComplete = source.phase === 'complete';
 
+  function editInputs(): void {
+    // The topic of a result that has become a draft was cleared.
+    if (localStore.getValue(tool.topic) === '') localStore.setValue(tool.topic, source.topic);
+    showInputs(localStore, tool);
+  }
+
   return (
     // The key scrolls to the top and closes the cards' editors when the output is another run's.
     <Screen key={source.id} footer={<OutputFooter {...props} />}>
@@ -107,7 +113,7 @@ export function ToolOutputScreen<Task extends ToolTask, Output extends object>(
         subtitle={summary}
         icon={Pencil}
         isLoading={isRunning}
-        onPress={() => showInputs(localStore, tool)}
+        onPress={editInputs}
       />
       {replacedResult && isComplete && !isRunning && (
         <Banner

@@ -18,12 +18,22 @@ interface TopicFieldProps {
   placeholder: string;
   /** Displayed inside the frame, beside the counter. */
   badge?: ReactNode;
+  /** Clears the inputs that belong to the topic. */
+  onClear?: () => void;
+  /** Restores them. Undo calls the function from the render in which Clear was pressed. */
+  onUndoClear?: () => void;
 }
 
 /** A longer topic is set in smaller type, so that it does not push the options off the screen. */
 const MAX_HEADING_LENGTH = 60;
 
-export function TopicField({ definition, placeholder, badge }: TopicFieldProps): ReactNode {
+export function TopicField({
+  definition,
+  placeholder,
+  badge,
+  onClear,
+  onUndoClear,
+}: TopicFieldProps): ReactNode {
   const styles = useStyles();
   const { localStore } = useAccount();
   const topic = useLocalValue(definition);
@@ -33,12 +43,15 @@ export function TopicField({ definition, placeholder, badge }: TopicFieldProps):
     localStore.setValue(definition, text);
   }
 
+  function restoreTopic(): void {
+    setTopic(topic);
+    onUndoClear?.();
+  }
+
   function clearTopic(): void {
     setTopic('');
-    showToast({
-      message: 'Topic cleared',
-      action: { label: 'Undo', onPress: () => setTopic(topic) },
-    });
+    onClear?.();
+    showToast({ message: 'Topic cleared', action: { label: 'Undo', onPress: restoreTopic } });
   }
 
   return (

@@ -24,7 +24,11 @@ interface ToolResult<Task extends ToolTask, Output> {
   submission: Submission<Task>;
   output: Output;
   isSample: boolean;
-  hasUnsavedEdits: boolean;
+  /** The texts as the model wrote them. Any other text in `output` is an edit. */
+  generatedTexts: string[];
+  isEditedSinceSave: boolean;
+  /** Whether the last save omitted an edit, such as one to a hook that was not selected. */
+  hasOmittedEdits: boolean;
   /** The drafts saved from this result, by the hash of their content at that time. */
   draftIds: Record<string, string>;
 }
@@ -70,10 +74,11 @@ export function replaceResult<Task extends ToolTask, Output>(
 ): void {
   const { result, replacedResult } = localStore.getValue(state);
   const olderResult = replacedResult === nextResult ? null : replacedResult;
+  const hasUnsavedEdits = result && (result.isEditedSinceSave || result.hasOmittedEdits);
 
   localStore.updateValue(state, {
     result: nextResult,
-    replacedResult: result?.hasUnsavedEdits ? result : olderResult,
+    replacedResult: hasUnsavedEdits ? result : olderResult,
   });
 }
 
@@ -90,16 +95,17 @@ export function updateResult<Task extends ToolTask, Output>(
 export function markResultSaved<Task extends ToolTask, Output>(
   localStore: LocalStore,
   tool: Tool<Task, Output>,
+  { hasOmittedEdits } = { hasOmittedEdits: false },
 ): void {
-  updateResult(localStore, tool, () => ({ hasUnsavedEdits: false }));
+  updateResult(localStore, tool, () => ({ isEditedSinceSave: false, hasOmittedEdits }));
   localStore.updateValue(tool.state, { replacedResult: null });
 }
 
 export function isSavedAsDraft({
   draftIds,
-  hasUnsavedEdits,
+  isEditedSinceSave,
 }: ToolResult<ToolTask, unknown>): boolean {
-  return !hasUnsavedEdits && Object.keys(draftIds).length > 0;
+  return !isEditedSinceSave && Object.keys(draftIds).length > 0;
 }
 
 /** Displays the inputs. An active run continues, and stores its result without opening it. */
@@ -109,4 +115,19 @@ export function showInputs<Task extends ToolTask, Output>(
 ): void {
   localStore.setValue(tool.run, null);
   localStore.updateValue(tool.state, { isResultOpen: false });
+}
+
+/** If the result has become a draft, closes it and clears its topic for the next post. */
+export function closeFinishedResult<Task extends ToolTask, Output>(
+  localStore: LocalStore,
+  tool: Tool<Task, Output>,
+): void {
+  const { result } = localStore.getValue(tool.state);
+  if (!result || !isSavedAsDraft(result)) return;
+  localStore.updateValue(tool.state, { isResultOpen: false });
+
+  const { request }: Submission<ToolTask> = result.submission;
+  const isSameTopic = localStore.getValue(tool.topic).trim() === request.inputs.topic;
+  const hasNewerRun = localStore.getValue(tool.run) !== null;
+  if (isSameTopic && !hasNewerRun) localStore.setValue(tool.topic, '');
 }

@@ -54,9 +54,9 @@ export function useDisplayedOutput<Task extends ToolTask, Output>(
   if (!isResultOpen || !result || resultId === undefined) return null;
 
   const updateOutput = (changes: Partial<Output>, isEdit: boolean): void =>
-    updateResult(localStore, tool, ({ output, hasUnsavedEdits }) => ({
+    updateResult(localStore, tool, ({ output, isEditedSinceSave }) => ({
       output: { ...output, ...changes },
-      hasUnsavedEdits: hasUnsavedEdits || isEdit,
+      isEditedSinceSave: isEditedSinceSave || isEdit,
     }));
 
   return {

@@ -1,4 +1,5 @@
 import type { PartialOutput, TaskOutputs } from '@creator-planner/core/api/generation';
+import { listOutputTexts } from '@creator-planner/core/generation/outputTexts';
 import { useLayoutEffect } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
@@ -7,7 +8,7 @@ import { type GenerationStatus, useGeneration } from '../../data/generation/useG
 import { useLocalSelector } from '../../data/useLocalValue.ts';
 
 import {
-  isSavedAsDraft,
+  closeFinishedResult,
   replaceResult,
   type Submission,
   type Tool,
@@ -41,12 +42,7 @@ export function useTool<Task extends ToolTask, Output>(
   const source = useDisplayedOutput(tool, generation);
   const hasRun = useLocalSelector(tool.run, (run) => run !== null);
 
-  // A result that has become a draft is finished work, so the next visit starts at the inputs.
-  useLayoutEffect(() => {
-    const { result } = localStore.getValue(tool.state);
-    if (!result || !isSavedAsDraft(result)) return;
-    localStore.updateValue(tool.state, { isResultOpen: false });
-  }, [localStore, tool]);
+  useLayoutEffect(() => closeFinishedResult(localStore, tool), [localStore, tool]);
 
   function storeResult(
     { id, submission }: ToolRun<Task, Output>,
@@ -55,9 +51,17 @@ export function useTool<Task extends ToolTask, Output>(
   ): void {
     const displayedRun = localStore.getValue(tool.run);
     const output = tool.completeOutput(rawOutput, displayedRun?.selection ?? {});
-    const result = { id, submission, output, isSample, hasUnsavedEdits: false, draftIds: {} };
 
-    replaceResult(localStore, tool, result);
+    replaceResult(localStore, tool, {
+      id,
+      submission,
+      output,
+      isSample,
+      generatedTexts: listOutputTexts(output),
+      isEditedSinceSave: false,
+      hasOmittedEdits: false,
+      draftIds: {},
+    });
     if (displayedRun) localStore.updateValue(tool.state, { isResultOpen: true });
     localStore.setValue(tool.run, null);
   }

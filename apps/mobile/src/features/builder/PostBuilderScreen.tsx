@@ -29,6 +29,10 @@ export function PostBuilderScreen({ route }: ScreenProps<'PostBuilder'>): ReactN
     else prefillFromTrend(localStore, trendId);
   }, [localStore, trendId]);
 
+  function removeTrend(): void {
+    updateOptions({ trend: null });
+  }
+
   if (controller.source) {
     return <BuilderOutput controller={controller} source={controller.source} />;
   }
@@ -43,9 +47,9 @@ export function PostBuilderScreen({ route }: ScreenProps<'PostBuilder'>): ReactN
       <TopicField
         definition={BUILDER.topic}
         placeholder="What’s this post about?"
-        badge={
-          trend && <TrendBadge trend={trend} onRemove={() => updateOptions({ trend: null })} />
-        }
+        badge={trend && <TrendBadge trend={trend} onRemove={removeTrend} />}
+        onClear={removeTrend}
+        onUndoClear={() => updateOptions({ trend })}
       />
       <Section title="Platform">
         <PlatformPicker

@@ -33,6 +33,7 @@ export function ScriptCard({ source, revision }: FieldsCardProps<BuiltPost>): Re
       source={source}
       text={buildScriptText(script)}
       libraryKind="framework"
+      libraryTitle={source.topic}
       isWriting={isWriting}
       editor={script.length > 0 && fields}
       revision={revision}

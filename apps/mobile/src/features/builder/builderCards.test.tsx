@@ -92,6 +92,16 @@ test('Undo restores a regenerated card', async () => {
   expect(screen.getByRole('radio', { name: SAMPLE_POST.hooks[1] })).toBeChecked();
 });
 
+test('Redo restores the version that Undo replaced', async () => {
+  await launchWithCards();
+  await regenerateCard('hook');
+  await pressButton('Undo new hook');
+
+  await pressButton('Redo new hook');
+
+  expect(screen.getByRole('radio', { name: REVISED_SAMPLE_POST.hooks[0] })).toBeChecked();
+});
+
 test('a stopped regeneration leaves the card as it was', async () => {
   await launchWithCards();
   await server.pauseNextGeneration();
@@ -160,7 +170,27 @@ test('other cards are saved as frameworks, tagged with their type', async () => 
   for (const type of types) await pressButton(`Save ${type} to Library`);
 
   await waitForRows(
-    `select kind, tags, split_part(text, E'\\n', 1) as title from library_items order by tags`,
-    types.map((type) => ({ kind: 'framework', tags: [type], title: TOPIC })),
+    'select kind, tags from library_items order by tags',
+    types.map((type) => ({ kind: 'framework', tags: [type] })),
   );
+});
+
+test('a caption is saved to the Library without its topic', async () => {
+  await launchWithCards();
+
+  await pressButton('Save caption to Library');
+
+  await waitForRows('select text from library_items', [
+    { text: `${SAMPLE_POST.caption}\n\n${SAMPLE_POST.cta}` },
+  ]);
+});
+
+test('a script is saved to the Library with its topic as the title', async () => {
+  await launchWithCards('Script');
+
+  await pressButton('Save script to Library');
+
+  await waitForRows(`select split_part(text, E'\\n', 1) as title from library_items`, [
+    { title: TOPIC },
+  ]);
 });

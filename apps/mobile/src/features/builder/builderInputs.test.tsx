@@ -2,12 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 
 import {
   enterText,
-  openTab,
   pressButton,
   pressControl,
   waitForRows,
 } from '../../../../../test/support/app/interactions.ts';
-import { launchApp, startApp } from '../../../../../test/support/app/launchApp.tsx';
 import {
   generateResult,
   getLastGeneratorInputs,
@@ -15,79 +13,11 @@ import {
   restartInTool,
   TOPIC,
 } from '../../../../../test/support/app/toolInteractions.ts';
-import {
-  buildLibraryItem,
-  buildTrend,
-  buildVoiceSample,
-} from '../../../../../test/support/builders.ts';
-
-const trend = buildTrend({ hookPattern: 'If you [habit] all day, do this' });
-
-async function buildFromTrend() {
-  await openTab('Trends');
-  await pressButton(new RegExp(`^${trend.title}`));
-  await pressButton('Build post');
-}
-
-test('a trend supplies the topic, platform, output types and hook pattern', async () => {
-  await launchApp({ trends: [trend] });
-  await buildFromTrend();
-
-  await generateResult();
-
-  expect(await getLastGeneratorInputs()).toMatchObject({
-    topic: trend.title,
-    platform: 'tiktok',
-    outputTypes: ['hook', 'caption', 'script'],
-    trend: { hookPattern: trend.hookPattern },
-  });
-});
-
-test('a draft built from a trend links to that trend', async () => {
-  await launchApp({ trends: [trend] });
-  await buildFromTrend();
-  await generateResult();
-
-  await pressButton('Save as draft');
-
-  await waitForRows('select source_trend_id from drafts', [{ sourceTrendId: trend.id }]);
-});
-
-test('a removed trend is not sent to the model', async () => {
-  await launchApp({ trends: [trend] });
-  await buildFromTrend();
-
-  await pressButton('Remove trend');
-  await generateResult();
-
-  expect(await getLastGeneratorInputs()).not.toHaveProperty('trend');
-});
-
-test('a trend whose post was saved does not shape the next post', async () => {
-  const { phone } = await launchApp({ trends: [trend] });
-  await buildFromTrend();
-  await generateResult();
-  await pressButton('Save as draft');
-
-  await restartInTool(phone, 'Post Builder');
-  await generateResult();
-
-  expect(await getLastGeneratorInputs()).not.toHaveProperty('trend');
-});
+import { buildLibraryItem, buildVoiceSample } from '../../../../../test/support/builders.ts';
 
 test('Undo restores a cleared topic', async () => {
   await launchTool('Post Builder');
   await pressButton('Clear');
-
-  await pressButton('Undo');
-
-  expect(screen.getByLabelText('Topic')).toHaveDisplayValue(TOPIC);
-});
-
-test('Undo restores a typed topic that a trend replaced', async () => {
-  const { phone } = await launchTool('Post Builder', { trends: [trend] });
-  await startApp(phone);
-  await buildFromTrend();
 
   await pressButton('Undo');
 

@@ -17,6 +17,7 @@ import {
 } from '../../../../../test/support/app/toolInteractions.ts';
 
 const EDITED_HOOK = 'My own hook';
+const NEXT_TOPIC = 'The towel workout';
 
 async function launchWithEditedHook() {
   const app = await launchTool('Post Builder');
@@ -139,15 +140,73 @@ test('replacing an unedited result offers no Undo', async () => {
   expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });
 
-test('a result that was saved opens its draft instead of creating another', async () => {
-  const { phone } = await launchTool('Post Builder');
-  await generateResult();
-  await pressButton('Save as draft');
-  await restartInTool(phone, 'Post Builder');
+describe('after Save as draft', () => {
+  async function saveDraftAndReopen(phone) {
+    await pressButton('Save as draft');
+    await restartInTool(phone, 'Post Builder');
+  }
 
-  await pressButton('Your last results');
-  await pressButton('Open saved draft');
-  await enterText('Hook', EDITED_HOOK);
+  async function launchWithSavedResult() {
+    const app = await launchTool('Post Builder');
+    await generateResult();
+    await saveDraftAndReopen(app.phone);
+    return app;
+  }
 
-  await waitForRows('select hook from drafts', [{ hook: EDITED_HOOK }]);
+  test('the builder reopens without the topic', async () => {
+    await launchWithSavedResult();
+
+    expect(screen.getByLabelText('Topic')).toHaveDisplayValue('');
+  });
+
+  test('the topic of the next post survives a restart', async () => {
+    const { phone } = await launchWithSavedResult();
+    await enterText('Topic', NEXT_TOPIC);
+
+    await restartInTool(phone, 'Post Builder');
+
+    expect(screen.getByLabelText('Topic')).toHaveDisplayValue(NEXT_TOPIC);
+  });
+
+  test('changing the options of the result restores its topic', async () => {
+    await launchWithSavedResult();
+
+    await pressButton('Your last results');
+    await pressButton('Change topic and options');
+
+    expect(screen.getByLabelText('Topic')).toHaveDisplayValue(TOPIC);
+  });
+
+  test('the result opens its draft instead of creating another', async () => {
+    await launchWithSavedResult();
+
+    await pressButton('Your last results');
+    await pressButton('Open saved draft');
+    await enterText('Hook', EDITED_HOOK);
+
+    await waitForRows('select hook from drafts', [{ hook: EDITED_HOOK }]);
+  });
+
+  test('Undo restores an edited hook that did not enter the draft', async () => {
+    const { phone } = await launchWithEditedHook();
+    await pressButton('Done');
+    await pressControl('radio', SAMPLE_POST.hooks[1]);
+    await saveDraftAndReopen(phone);
+    await enterText('Topic', NEXT_TOPIC);
+    await generateResult();
+
+    await pressButton('Undo');
+
+    expect(screen.getByRole('radio', { name: EDITED_HOOK })).toBeOnTheScreen();
+  });
+
+  test('replacing a result whose edits are all in the draft offers no Undo', async () => {
+    const { phone } = await launchWithEditedHook();
+    await saveDraftAndReopen(phone);
+    await enterText('Topic', NEXT_TOPIC);
+
+    await generateResult();
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
 });

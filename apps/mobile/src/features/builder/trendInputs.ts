@@ -6,24 +6,29 @@ import type { LocalStore } from '../../data/account/LocalStore.ts';
 import { CACHED_FEED } from '../../data/trends/trendFeed.ts';
 import { showToast } from '../../ui/toast.ts';
 
-import { BUILDER, BUILDER_OPTIONS } from './builderState.ts';
+import { BUILDER, BUILDER_OPTIONS, type SourceTrend } from './builderState.ts';
 
-/** Whether the creator typed the topic and has not saved a draft of it. */
-function hasUnsavedTopic(localStore: LocalStore): boolean {
-  const topic = localStore.getValue(BUILDER.topic).trim();
-  const { trend } = localStore.getValue(BUILDER_OPTIONS);
-  if (topic === '' || (trend && topic === deriveTopic([trend.title]))) return false;
+/** Whether `topic` is the one that `trend` pre-filled. */
+export function isTrendTopic(topic: string, trend: SourceTrend | null): boolean {
+  return trend !== null && topic.trim() === deriveTopic([trend.title]).trim();
+}
 
+/** Keeps the inputs and a result for this trend, but closes the result of another post. */
+function resumeTrend(localStore: LocalStore, trendId: string): void {
   const { result } = localStore.getValue(BUILDER.state);
-  return result?.submission.request.inputs.topic !== topic || !isSavedAsDraft(result);
+  if (result?.submission.sourceTrendId === trendId) return;
+  localStore.updateValue(BUILDER.state, { isResultOpen: false });
 }
 
 /** Sets the inputs for a post on a trend. The last result is kept until the next one is ready. */
 export function prefillFromTrend(localStore: LocalStore, trendId: string): void {
   const previousTopic = localStore.getValue(BUILDER.topic);
   const previousOptions = localStore.getValue(BUILDER_OPTIONS);
-  // Returning to the same trend resumes the work on it.
-  if (previousOptions.trend?.id === trendId && previousTopic !== '') return;
+  const isTopicPrefilled = isTrendTopic(previousTopic, previousOptions.trend);
+  if (isTopicPrefilled && previousOptions.trend?.id === trendId) {
+    resumeTrend(localStore, trendId);
+    return;
+  }
 
   const trend = localStore.getValue(CACHED_FEED).trends.find(({ id }) => id === trendId);
   if (!trend) {
@@ -36,7 +41,7 @@ export function prefillFromTrend(localStore: LocalStore, trendId: string): void 
     localStore.setValue(BUILDER_OPTIONS, previousOptions);
   }
 
-  if (hasUnsavedTopic(localStore)) {
+  if (!isTopicPrefilled && previousTopic.trim() !== '') {
     showToast({
       message: 'This trend replaced your topic',
       action: { label: 'Undo', onPress: restoreInputs },

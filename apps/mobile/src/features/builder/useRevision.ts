@@ -5,6 +5,7 @@ import {
   completeBuiltPost,
   getRevisionContext,
 } from '@creator-planner/core/generation/builtPost';
+import { listOutputTexts } from '@creator-planner/core/generation/outputTexts';
 import { AccessibilityInfo } from 'react-native';
 
 import { getActiveField, type OutputSource } from '../../components/generation/outputSource.ts';
@@ -59,10 +60,11 @@ export function useRevision(source: DisplayedOutput<'build', BuiltPost>): Revisi
     if (!result || !isSameResult) return;
 
     const revisedPost = completeBuiltPost(result.output, localStore.getValue(LAST_RUN).selection);
-    updateResult(localStore, BUILDER, ({ output }) => ({
+    updateResult(localStore, BUILDER, ({ output, generatedTexts }) => ({
       output: applyRevision(output, type, revisedPost),
+      generatedTexts: [...generatedTexts, ...listOutputTexts(revisedPost)],
       isSample: result.isSample,
-      hasUnsavedEdits: true,
+      isEditedSinceSave: true,
     }));
     localStore.setValue(defineInstruction(type), '');
     AccessibilityInfo.announceForAccessibility(`Your new ${type} is ready`);

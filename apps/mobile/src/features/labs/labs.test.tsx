@@ -21,9 +21,10 @@ import {
 
 describe('Instagram Lab', () => {
   async function launchWithPost(formatName = 'Reel') {
-    await launchTool('Instagram Lab');
+    const app = await launchTool('Instagram Lab');
     await pressControl('radio', formatName);
     await generateResult();
+    return app;
   }
 
   test('only the selected hashtags enter the caption of the draft', async () => {
@@ -55,6 +56,20 @@ describe('Instagram Lab', () => {
     await waitForRows(`select script->0->>'text' as text from drafts`, [
       { text: `(${SAMPLE_SHOTS.reel[0].visual})\nStill sitting?` },
     ]);
+  });
+
+  test('Undo restores an edited photo shot list, which a draft does not contain', async () => {
+    const { phone } = await launchWithPost('Carousel');
+    await pressButton('Edit shot list');
+    await enterText('Shot 1', 'My desk from above');
+    await pressButton('Save as draft');
+    await restartInTool(phone, 'Instagram Lab');
+    await enterText('Topic', 'The towel workout');
+    await generateResult();
+
+    await pressButton('Undo');
+
+    expect(screen.getByText('My desk from above')).toBeOnTheScreen();
   });
 
   test('a carousel is saved with its slides', async () => {

@@ -42,6 +42,7 @@ export function ShotListCard({
       source={source}
       text={buildShotListText(shots)}
       libraryKind="framework"
+      libraryTitle={source.topic}
       isWriting={isWriting}
       editor={shots.length > 0 && fields}
     >

@@ -1,32 +1,28 @@
 import { screen } from '@testing-library/react-native';
 
 import { SAMPLE_POST } from '../../dev/server/sampleOutputs.ts';
-import {
-  enterText,
-  openTab,
-  pressButton,
-  pressControl,
-  waitForRows,
-} from '../support/app/interactions.ts';
-import { launchApp } from '../support/app/launchApp.tsx';
+import { pressButton, pressControl, waitForRows } from '../support/app/interactions.ts';
+import { generateResult, launchTool } from '../support/app/toolInteractions.ts';
 
-test('a hook and a script for TikTok appear as two cards and save as a TikTok draft', async () => {
-  await launchApp();
-  await openTab('Create');
-  await pressButton('Post Builder');
-  await enterText('Topic', '5-minute desk stretches');
+async function generateTikTokHookAndScript() {
+  await launchTool('Post Builder');
   await pressControl('radio', 'TikTok');
   await pressControl('checkbox', 'Caption');
   await pressControl('checkbox', 'Script');
+  await generateResult();
+}
 
-  await pressButton('Generate');
+test('a hook and a script appear as two cards', async () => {
+  await generateTikTokHookAndScript();
 
-  await screen.findByRole('button', { name: 'Save as draft', disabled: false });
-  expect(screen.getAllByRole('heading', { name: /^(Hook|Caption|Carousel|Script)/ })).toHaveLength(
-    2,
-  );
+  const cardHeadings = screen.getAllByRole('heading', { name: /^(Hook|Caption|Carousel|Script)/ });
+  expect(cardHeadings).toHaveLength(2);
   expect(screen.getByRole('radio', { name: SAMPLE_POST.hooks[0] })).toBeChecked();
   expect(screen.getByText(SAMPLE_POST.script[0].text)).toBeOnTheScreen();
+});
+
+test('saving the cards creates a TikTok draft', async () => {
+  await generateTikTokHookAndScript();
 
   await pressButton('Save as draft');
 

@@ -1,29 +1,19 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
-import {
-  enterText,
-  openTab,
-  pressButton,
-  pressControl,
-  waitForRows,
-} from '../support/app/interactions.ts';
-import { launchApp } from '../support/app/launchApp.tsx';
+import { pressButton, pressControl, waitForRows } from '../support/app/interactions.ts';
+import { generateResult, launchTool } from '../support/app/toolInteractions.ts';
 
 /** Each displayed title, with the character count that is displayed under it. */
 function listTitleRows() {
-  return screen.getAllByText(/^\d+\/70 characters$/).map((countText) => {
-    const [titleText] = countText.parent.children;
+  return screen.getAllByRole('button', { name: /\d+\/70 characters$/ }).map((row) => {
+    const [titleText, countText] = within(row).getAllByText(/./);
     return { title: titleText.children[0], count: Number.parseInt(countText.children[0]) };
   });
 }
 
 async function generateTitles() {
-  await launchApp();
-  await openTab('Create');
-  await pressButton('YouTube Lab');
-  await enterText('Topic', '30 days of push-ups');
-  await pressButton('Generate');
-  await screen.findByRole('button', { name: 'Report' });
+  await launchTool('YouTube Lab');
+  await generateResult();
   return listTitleRows();
 }
 

@@ -6,14 +6,14 @@ import { capitalizeText } from '@creator-planner/core/text/capitalizeText';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 
-import { CaptionCard } from '../../components/generation/CaptionCard.tsx';
-import { CarouselCard } from '../../components/generation/CarouselCard.tsx';
-import { HookCard } from '../../components/generation/HookCard.tsx';
-import type { CardRevision } from '../../components/generation/OutputCard.tsx';
-import { SaveDraftButton } from '../../components/generation/SaveDraftButton.tsx';
-import { ToolOutputScreen } from '../../components/generation/ToolOutputScreen.tsx';
-import type { DisplayedOutput } from '../../components/generation/useDisplayedOutput.ts';
-import type { ToolController } from '../../components/generation/useTool.ts';
+import { CaptionCard } from '../../components/generation/cards/CaptionCard.tsx';
+import { CarouselCard } from '../../components/generation/cards/CarouselCard.tsx';
+import { HookCard } from '../../components/generation/cards/HookCard.tsx';
+import type { CardRevision } from '../../components/generation/cards/OutputCard.tsx';
+import { SaveDraftButton } from '../../components/generation/tool/SaveDraftButton.tsx';
+import { ToolOutputScreen } from '../../components/generation/tool/ToolOutputScreen.tsx';
+import type { DisplayedOutput } from '../../components/generation/tool/useDisplayedOutput.ts';
+import type { ToolController } from '../../components/generation/tool/useTool.ts';
 import { Note } from '../../ui/Note.tsx';
 
 import { BUILDER, TONE_NAMES } from './builderState.ts';
@@ -23,8 +23,8 @@ import { ScriptCard } from './ScriptCard.tsx';
 import { useRevision } from './useRevision.ts';
 
 interface BuilderOutputProps {
-  controller: ToolController<'build', BuiltPost>;
-  source: DisplayedOutput<'build', BuiltPost>;
+  controller: ToolController<'build'>;
+  source: DisplayedOutput<'build'>;
 }
 
 /** In the model's writing order, so that the cards fill from top to bottom. */

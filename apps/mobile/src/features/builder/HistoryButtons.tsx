@@ -9,7 +9,10 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type OutputSource, useOutputField } from '../../components/generation/outputSource.ts';
+import {
+  type OutputSource,
+  useOutputField,
+} from '../../components/generation/cards/outputSource.ts';
 import { Button } from '../../ui/Button.tsx';
 import { spacing } from '../../ui/tokens.ts';
 

@@ -1,8 +1,8 @@
 import { type ReactNode, useLayoutEffect } from 'react';
 
-import { ToolInputsScreen } from '../../components/generation/ToolInputsScreen.tsx';
-import { TopicField } from '../../components/generation/TopicField.tsx';
-import { useTool } from '../../components/generation/useTool.ts';
+import { ToolInputsScreen } from '../../components/generation/tool/ToolInputsScreen.tsx';
+import { TopicField } from '../../components/generation/tool/TopicField.tsx';
+import { useTool } from '../../components/generation/tool/useTool.ts';
 import { PlatformPicker } from '../../components/PlatformPicker.tsx';
 import { useAccount } from '../../data/account/AccountContext.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';

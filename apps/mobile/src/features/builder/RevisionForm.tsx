@@ -12,7 +12,7 @@ import { SectionAction, SectionHeader } from '../../ui/SectionHeader.tsx';
 import { TextField } from '../../ui/TextField.tsx';
 import { spacing } from '../../ui/tokens.ts';
 
-import { defineInstruction } from './builderState.ts';
+import { defineInstructionValue } from './builderState.ts';
 
 interface RevisionFormProps {
   type: OutputType;
@@ -36,7 +36,7 @@ export function RevisionForm({
   onClose,
 }: RevisionFormProps): ReactNode {
   const { localStore } = useAccount();
-  const definition = defineInstruction(type);
+  const definition = defineInstructionValue(type);
   const instruction = useLocalValue(definition);
   const isTooLong = !hasValidLength(instruction, INSTRUCTION_LENGTH);
   const canSubmit = !isDisabled && !isTooLong;

@@ -4,9 +4,9 @@ import { formatDuration, getScriptSeconds } from '@creator-planner/core/script/s
 import { getSectionStartOffsets } from '@creator-planner/core/script/scriptTiming';
 import type { ReactNode } from 'react';
 
-import { type FieldsCardProps, OutputCard } from '../../components/generation/OutputCard.tsx';
-import { OutputRow } from '../../components/generation/OutputRow.tsx';
-import { useOutputField } from '../../components/generation/outputSource.ts';
+import { type FieldsCardProps, OutputCard } from '../../components/generation/cards/OutputCard.tsx';
+import { OutputRow } from '../../components/generation/cards/OutputRow.tsx';
+import { useOutputField } from '../../components/generation/cards/outputSource.ts';
 import { TextField } from '../../ui/TextField.tsx';
 
 export function ScriptCard({ source, revision }: FieldsCardProps<BuiltPost>): ReactNode {

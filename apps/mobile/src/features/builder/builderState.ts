@@ -1,9 +1,9 @@
 import type { Trend } from '@creator-planner/core/api/trends';
 import type { OutputType, Tone } from '@creator-planner/core/generation/build';
-import { type BuiltPost, completeBuiltPost } from '@creator-planner/core/generation/builtPost';
+import { completeBuiltPost } from '@creator-planner/core/generation/builtPost';
 import type { Platform } from '@creator-planner/core/platforms';
 
-import { defineTool } from '../../components/generation/toolState.ts';
+import { defineTool } from '../../components/generation/tool/defineTool.ts';
 import type { LocalValue } from '../../data/account/LocalStore.ts';
 
 /** A copy, because the trend may leave the feed before the creator generates. */
@@ -24,7 +24,7 @@ export interface StoredOptions {
   templateId: string | null;
 }
 
-export const BUILDER = defineTool<'build', BuiltPost>('postBuilder', completeBuiltPost);
+export const BUILDER = defineTool<'build'>('postBuilder', completeBuiltPost);
 
 export const BUILDER_OPTIONS: LocalValue<StoredOptions> = {
   key: 'postBuilder/options',
@@ -39,7 +39,7 @@ export const BUILDER_OPTIONS: LocalValue<StoredOptions> = {
 };
 
 /** The instruction for regenerating one card. It is kept until that succeeds. */
-export function defineInstruction(type: OutputType): LocalValue<string> {
+export function defineInstructionValue(type: OutputType): LocalValue<string> {
   return { key: `postBuilder/instruction/${type}`, defaultValue: '' };
 }
 

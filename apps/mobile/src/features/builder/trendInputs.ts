@@ -1,7 +1,7 @@
 import { FORMAT_OUTPUT_TYPES } from '@creator-planner/core/generation/formatOutputTypes';
 import { deriveTopic } from '@creator-planner/core/generation/topic';
 
-import { isSavedAsDraft, showInputs } from '../../components/generation/toolState.ts';
+import { isSavedAsDraft, showInputs } from '../../components/generation/tool/toolActions.ts';
 import type { LocalStore } from '../../data/account/LocalStore.ts';
 import { CACHED_FEED } from '../../data/trends/trendFeed.ts';
 import { showToast } from '../../ui/toast.ts';

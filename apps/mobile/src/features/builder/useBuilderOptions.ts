@@ -3,7 +3,7 @@ import type { Platform } from '@creator-planner/core/platforms';
 import type { LibraryItem } from '@creator-planner/core/records/libraryItem';
 import { truncateText } from '@creator-planner/core/text/storableText';
 
-import type { Submission } from '../../components/generation/toolState.ts';
+import type { Submission } from '../../components/generation/tool/defineTool.ts';
 import { useAccount } from '../../data/account/AccountContext.ts';
 import { useDefaultPlatform } from '../../data/useDefaultPlatform.ts';
 import { useLocalValue } from '../../data/useLocalValue.ts';

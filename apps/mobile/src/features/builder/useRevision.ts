@@ -8,26 +8,29 @@ import {
 import { listOutputTexts } from '@creator-planner/core/generation/outputTexts';
 import { AccessibilityInfo } from 'react-native';
 
-import { getActiveField, type OutputSource } from '../../components/generation/outputSource.ts';
-import { updateResult } from '../../components/generation/toolState.ts';
-import type { DisplayedOutput } from '../../components/generation/useDisplayedOutput.ts';
-import type { GenerationControls } from '../../components/generation/useTool.ts';
+import {
+  getActiveField,
+  type OutputSource,
+} from '../../components/generation/cards/outputSource.ts';
+import { updateResult } from '../../components/generation/tool/toolActions.ts';
+import type { DisplayedOutput } from '../../components/generation/tool/useDisplayedOutput.ts';
+import type { GenerationControls } from '../../components/generation/tool/useTool.ts';
 import { useAccount } from '../../data/account/AccountContext.ts';
 import type { LocalValue } from '../../data/account/LocalStore.ts';
 import { useGeneration } from '../../data/generation/useGeneration.ts';
 import { useLocalValue } from '../../data/useLocalValue.ts';
 
-import { BUILDER, defineInstruction } from './builderState.ts';
+import { BUILDER, defineInstructionValue } from './builderState.ts';
 
 interface RevisionRun {
   type: OutputType;
   instruction: string;
-  /** The hook picked while new hooks stream. */
+  /** The hook selected while new hooks stream. */
   selection: Partial<BuiltPost>;
 }
 
 /** `start` repeats the last regeneration. */
-interface Revision extends GenerationControls {
+interface RevisionController extends GenerationControls {
   regenerateCard: (type: OutputType) => void;
   /** The streaming output for the card that is being rewritten, and `source` for the others. */
   getCardSource: (type: OutputType) => OutputSource<BuiltPost>;
@@ -40,7 +43,7 @@ const LAST_RUN: LocalValue<RevisionRun> = {
 };
 
 /** Regenerates one card of the result. The other cards stay editable meanwhile. */
-export function useRevision(source: DisplayedOutput<'build', BuiltPost>): Revision {
+export function useRevision(source: DisplayedOutput<'build'>): RevisionController {
   const { localStore } = useAccount();
   const generation = useGeneration<'build'>(`postBuilder/revision/${source.id}`);
   const lastRun = useLocalValue(LAST_RUN);
@@ -66,7 +69,7 @@ export function useRevision(source: DisplayedOutput<'build', BuiltPost>): Revisi
       isSample: result.isSample,
       isEditedSinceSave: true,
     }));
-    localStore.setValue(defineInstruction(type), '');
+    localStore.setValue(defineInstructionValue(type), '');
     AccessibilityInfo.announceForAccessibility(`Your new ${type} is ready`);
   }
 
@@ -87,7 +90,7 @@ export function useRevision(source: DisplayedOutput<'build', BuiltPost>): Revisi
     ...generation,
     start: () => void runRevision(lastRun.type, lastRun.instruction),
     regenerateCard: (type) =>
-      void runRevision(type, localStore.getValue(defineInstruction(type)).trim()),
+      void runRevision(type, localStore.getValue(defineInstructionValue(type)).trim()),
     getCardSource,
   };
 }

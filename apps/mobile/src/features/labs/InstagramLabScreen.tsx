@@ -2,19 +2,18 @@ import type { InstagramFormat } from '@creator-planner/core/generation/igLab';
 import {
   completeInstagramPost,
   convertInstagramPost,
-  type InstagramPost,
 } from '@creator-planner/core/generation/instagramPost';
 import type { ReactNode } from 'react';
 
-import { CaptionCard } from '../../components/generation/CaptionCard.tsx';
-import { CarouselCard } from '../../components/generation/CarouselCard.tsx';
-import { HookCard } from '../../components/generation/HookCard.tsx';
-import { SaveDraftButton } from '../../components/generation/SaveDraftButton.tsx';
-import { ToolInputsScreen } from '../../components/generation/ToolInputsScreen.tsx';
-import { ToolOutputScreen } from '../../components/generation/ToolOutputScreen.tsx';
-import { defineTool } from '../../components/generation/toolState.ts';
-import { TopicField } from '../../components/generation/TopicField.tsx';
-import { useTool } from '../../components/generation/useTool.ts';
+import { CaptionCard } from '../../components/generation/cards/CaptionCard.tsx';
+import { CarouselCard } from '../../components/generation/cards/CarouselCard.tsx';
+import { HookCard } from '../../components/generation/cards/HookCard.tsx';
+import { defineTool } from '../../components/generation/tool/defineTool.ts';
+import { SaveDraftButton } from '../../components/generation/tool/SaveDraftButton.tsx';
+import { ToolInputsScreen } from '../../components/generation/tool/ToolInputsScreen.tsx';
+import { ToolOutputScreen } from '../../components/generation/tool/ToolOutputScreen.tsx';
+import { TopicField } from '../../components/generation/tool/TopicField.tsx';
+import { useTool } from '../../components/generation/tool/useTool.ts';
 import { useAccount } from '../../data/account/AccountContext.ts';
 import type { LocalValue } from '../../data/account/LocalStore.ts';
 import { useLocalValue } from '../../data/useLocalValue.ts';
@@ -23,12 +22,15 @@ import { FORMAT_OPTIONS, FormatPicker } from './instagram/FormatPicker.tsx';
 import { HashtagCard } from './instagram/HashtagCard.tsx';
 import { ShotListCard } from './instagram/ShotListCard.tsx';
 
-const INSTAGRAM_LAB = defineTool<'ig_lab', InstagramPost>('instagramLab', completeInstagramPost);
-const FORMAT: LocalValue<InstagramFormat> = { key: 'instagramLab/format', defaultValue: 'reel' };
+const INSTAGRAM_LAB = defineTool<'ig_lab'>('instagramLab', completeInstagramPost);
+const SELECTED_FORMAT: LocalValue<InstagramFormat> = {
+  key: 'instagramLab/format',
+  defaultValue: 'reel',
+};
 
 export function InstagramLabScreen(): ReactNode {
   const { localStore } = useAccount();
-  const selectedFormat = useLocalValue(FORMAT);
+  const selectedFormat = useLocalValue(SELECTED_FORMAT);
   const controller = useTool(INSTAGRAM_LAB, (topic) => ({
     request: { task: 'ig_lab', platform: 'instagram', inputs: { topic, format: selectedFormat } },
   }));
@@ -40,7 +42,7 @@ export function InstagramLabScreen(): ReactNode {
         <TopicField definition={INSTAGRAM_LAB.topic} placeholder="What’s this post about?" />
         <FormatPicker
           value={selectedFormat}
-          onChange={(format) => localStore.setValue(FORMAT, format)}
+          onChange={(format) => localStore.setValue(SELECTED_FORMAT, format)}
         />
       </ToolInputsScreen>
     );

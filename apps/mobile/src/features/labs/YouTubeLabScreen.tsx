@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { ToolInputsScreen } from '../../components/generation/ToolInputsScreen.tsx';
-import { ToolOutputScreen } from '../../components/generation/ToolOutputScreen.tsx';
-import { TopicField } from '../../components/generation/TopicField.tsx';
-import { useTool } from '../../components/generation/useTool.ts';
+import { ToolInputsScreen } from '../../components/generation/tool/ToolInputsScreen.tsx';
+import { ToolOutputScreen } from '../../components/generation/tool/ToolOutputScreen.tsx';
+import { TopicField } from '../../components/generation/tool/TopicField.tsx';
+import { useTool } from '../../components/generation/tool/useTool.ts';
 
 import { LabIntroduction } from './youtube/LabIntroduction.tsx';
 import { SaveStarredButton } from './youtube/SaveStarredButton.tsx';

@@ -33,6 +33,14 @@ test('a pasted sample is stored as typed', async () => {
   await pressButton('Add sample');
 
   await waitForRows('select text from voice_samples', [{ text: SAMPLE_TEXT }]);
+});
+
+test('adding a sample clears the field', async () => {
+  await launchVoiceScreen();
+  await enterText('New sample', SAMPLE_TEXT);
+
+  await pressButton('Add sample');
+
   expect(screen.getByLabelText('New sample')).toHaveDisplayValue('');
 });
 

@@ -5,8 +5,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 
-import { type FieldsCardProps, OutputCard } from '../../../components/generation/OutputCard.tsx';
-import { useOutputField } from '../../../components/generation/outputSource.ts';
+import {
+  type FieldsCardProps,
+  OutputCard,
+} from '../../../components/generation/cards/OutputCard.tsx';
+import { useOutputField } from '../../../components/generation/cards/outputSource.ts';
 import { Chip, ChipGroup } from '../../../ui/Chip.tsx';
 import { Note } from '../../../ui/Note.tsx';
 import { useAnnouncement } from '../../../ui/useAnnouncement.ts';

@@ -9,9 +9,12 @@ import { formatCount } from '@creator-planner/core/text/numberText';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 
-import { type FieldsCardProps, OutputCard } from '../../../components/generation/OutputCard.tsx';
-import { OutputRow, OutputRowEditor } from '../../../components/generation/OutputRow.tsx';
-import { useOutputField } from '../../../components/generation/outputSource.ts';
+import {
+  type FieldsCardProps,
+  OutputCard,
+} from '../../../components/generation/cards/OutputCard.tsx';
+import { OutputRow, OutputRowEditor } from '../../../components/generation/cards/OutputRow.tsx';
+import { useOutputField } from '../../../components/generation/cards/outputSource.ts';
 import { Note } from '../../../ui/Note.tsx';
 
 export function ShotListCard({

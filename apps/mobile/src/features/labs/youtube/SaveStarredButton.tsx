@@ -4,8 +4,11 @@ import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 
-import { type OutputSource, useOutputField } from '../../../components/generation/outputSource.ts';
-import { markResultSaved } from '../../../components/generation/toolState.ts';
+import {
+  type OutputSource,
+  useOutputField,
+} from '../../../components/generation/cards/outputSource.ts';
+import { markResultSaved } from '../../../components/generation/tool/toolActions.ts';
 import { useAccount } from '../../../data/account/AccountContext.ts';
 import {
   isInLibrary,

@@ -6,8 +6,11 @@ import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { type FieldsCardProps, WritingBadge } from '../../../components/generation/OutputCard.tsx';
-import { useOutputField } from '../../../components/generation/outputSource.ts';
+import {
+  type OutputSource,
+  useOutputField,
+} from '../../../components/generation/cards/outputSource.ts';
+import { WritingBadge } from '../../../components/generation/cards/WritingBadge.tsx';
 import { useSharing } from '../../../data/useSharing.ts';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { Section } from '../../../ui/SectionHeader.tsx';
@@ -68,7 +71,7 @@ function ConceptSkeleton({ width }: { width: number }): ReactNode {
   );
 }
 
-export function ThumbnailConcepts({ source }: FieldsCardProps<VideoIdeas>): ReactNode {
+export function ThumbnailConcepts({ source }: { source: OutputSource<VideoIdeas> }): ReactNode {
   const width = Math.round(useWindowDimensions().width * WINDOW_WIDTH_FRACTION);
   const thumbnails = useOutputField(source, 'thumbnails');
   const starredThumbnails = useOutputField(source, 'starredThumbnails');

@@ -8,10 +8,13 @@ import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type FieldsCardProps, WritingBadge } from '../../../components/generation/OutputCard.tsx';
-import { useOutputField } from '../../../components/generation/outputSource.ts';
-import { OutputText } from '../../../components/generation/OutputText.tsx';
-import { useOpenDraft } from '../../../components/generation/useOpenDraft.ts';
+import {
+  type OutputSource,
+  useOutputField,
+} from '../../../components/generation/cards/outputSource.ts';
+import { OutputText } from '../../../components/generation/cards/OutputText.tsx';
+import { WritingBadge } from '../../../components/generation/cards/WritingBadge.tsx';
+import { useOpenDraft } from '../../../components/generation/tool/useOpenDraft.ts';
 import { useSharing } from '../../../data/useSharing.ts';
 import { Icon } from '../../../ui/Icon.tsx';
 import { RowGroup } from '../../../ui/ListRow.tsx';
@@ -28,7 +31,7 @@ import { YOUTUBE_LAB } from './youTubeLabTool.ts';
 
 const SKELETON_WIDTHS = ['80%', '90%', '65%', '75%', '85%'] as const;
 
-export function TitleList({ source }: FieldsCardProps<VideoIdeas>): ReactNode {
+export function TitleList({ source }: { source: OutputSource<VideoIdeas> }): ReactNode {
   const { copyText } = useSharing();
   const openDraft = useOpenDraft(YOUTUBE_LAB);
   const titleMenu = useSheet<string>();

@@ -1,5 +1,5 @@
-import { completeVideoIdeas, type VideoIdeas } from '@creator-planner/core/generation/videoIdeas';
+import { completeVideoIdeas } from '@creator-planner/core/generation/videoIdeas';
 
-import { defineTool } from '../../../components/generation/toolState.ts';
+import { defineTool } from '../../../components/generation/tool/defineTool.ts';
 
-export const YOUTUBE_LAB = defineTool<'yt_lab', VideoIdeas>('youTubeLab', completeVideoIdeas);
+export const YOUTUBE_LAB = defineTool<'yt_lab'>('youTubeLab', completeVideoIdeas);

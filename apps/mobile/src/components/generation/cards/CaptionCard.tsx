@@ -3,8 +3,8 @@ import { appendParagraph } from '@creator-planner/core/drafts/postText';
 import type { PostParts } from '@creator-planner/core/generation/partialPost';
 import type { ReactNode } from 'react';
 
-import { LengthCounter } from '../../ui/LengthCounter.tsx';
-import { TextField } from '../../ui/TextField.tsx';
+import { LengthCounter } from '../../../ui/LengthCounter.tsx';
+import { TextField } from '../../../ui/TextField.tsx';
 
 import { type FieldsCardProps, OutputCard } from './OutputCard.tsx';
 import { useOutputField } from './outputSource.ts';

@@ -4,26 +4,27 @@ import type { DraftContent } from '@creator-planner/core/records/draft';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
 
-import { useAccount } from '../../data/account/AccountContext.ts';
-import { useLocalSelector } from '../../data/useLocalValue.ts';
-import { useRecord } from '../../data/useRecords.ts';
-import { Button } from '../../ui/Button.tsx';
+import { useAccount } from '../../../data/account/AccountContext.ts';
+import { useLocalSelector } from '../../../data/useLocalValue.ts';
+import { useRecord } from '../../../data/useRecords.ts';
+import { Button } from '../../../ui/Button.tsx';
 
-import { markResultSaved, type Tool, type ToolTask } from './toolState.ts';
+import type { Tool, ToolTask } from './defineTool.ts';
+import { markResultSaved } from './toolActions.ts';
 import { useOpenDraft } from './useOpenDraft.ts';
 
-interface SaveDraftButtonProps<Task extends ToolTask, Output> {
-  tool: Tool<Task, Output>;
+interface SaveDraftButtonProps<Task extends ToolTask> {
+  tool: Tool<Task>;
   /** Assembles the draft from the displayed output. */
   getContent: () => DraftContent;
   isDisabled: boolean;
 }
 
-export function SaveDraftButton<Task extends ToolTask, Output extends object>({
+export function SaveDraftButton<Task extends ToolTask>({
   tool,
   getContent,
   isDisabled,
-}: SaveDraftButtonProps<Task, Output>): ReactNode {
+}: SaveDraftButtonProps<Task>): ReactNode {
   const { localStore } = useAccount();
   const openDraft = useOpenDraft(tool);
   const savedDraftId = useLocalSelector(tool.state, ({ result }) =>

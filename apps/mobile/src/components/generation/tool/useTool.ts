@@ -3,18 +3,12 @@ import { listOutputTexts } from '@creator-planner/core/generation/outputTexts';
 import { useLayoutEffect } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
-import { useAccount } from '../../data/account/AccountContext.ts';
-import { type GenerationStatus, useGeneration } from '../../data/generation/useGeneration.ts';
-import { useLocalSelector } from '../../data/useLocalValue.ts';
+import { useAccount } from '../../../data/account/AccountContext.ts';
+import { type GenerationStatus, useGeneration } from '../../../data/generation/useGeneration.ts';
+import { useLocalSelector } from '../../../data/useLocalValue.ts';
 
-import {
-  closeFinishedResult,
-  replaceResult,
-  type Submission,
-  type Tool,
-  type ToolRun,
-  type ToolTask,
-} from './toolState.ts';
+import type { Submission, Tool, ToolRun, ToolTask } from './defineTool.ts';
+import { closeFinishedResult, replaceResult } from './toolActions.ts';
 import { type DisplayedOutput, useDisplayedOutput } from './useDisplayedOutput.ts';
 
 export interface GenerationControls extends GenerationStatus {
@@ -22,10 +16,10 @@ export interface GenerationControls extends GenerationStatus {
   stop: () => void;
 }
 
-export interface ToolController<Task extends ToolTask, Output> {
-  tool: Tool<Task, Output>;
+export interface ToolController<Task extends ToolTask> {
+  tool: Tool<Task>;
   /** Null while the inputs are displayed. */
-  source: DisplayedOutput<Task, Output> | null;
+  source: DisplayedOutput<Task> | null;
   /** `start` submits the inputs, or repeats the request of the displayed output. */
   generation: GenerationControls;
   keepPartialOutput: () => void;
@@ -33,10 +27,10 @@ export interface ToolController<Task extends ToolTask, Output> {
 }
 
 /** Runs the generations of `tool`. Only a finished or kept run replaces the stored result. */
-export function useTool<Task extends ToolTask, Output>(
-  tool: Tool<Task, Output>,
+export function useTool<Task extends ToolTask>(
+  tool: Tool<Task>,
   createSubmission: (topic: string) => Submission<Task>,
-): ToolController<Task, Output> {
+): ToolController<Task> {
   const { localStore, createId } = useAccount();
   const generation = useGeneration<Task>(tool.key);
   const source = useDisplayedOutput(tool, generation);
@@ -45,7 +39,7 @@ export function useTool<Task extends ToolTask, Output>(
   useLayoutEffect(() => closeFinishedResult(localStore, tool), [localStore, tool]);
 
   function storeResult(
-    { id, submission }: ToolRun<Task, Output>,
+    { id, submission }: ToolRun<Task>,
     rawOutput: PartialOutput<TaskOutputs[Task]>,
     isSample: boolean,
   ): void {
@@ -83,7 +77,7 @@ export function useTool<Task extends ToolTask, Output>(
 
   function keepPartialOutput(): void {
     const run = localStore.getValue(tool.run);
-    // The server reports `isSample` with a result only, so the last result's value stands in.
+    // The server reports `isSample` with a result only, so the last result's value is reused.
     const isSample = localStore.getValue(tool.state).result?.isSample ?? false;
     if (run && generation.partial) storeResult(run, generation.partial, isSample);
   }
@@ -94,6 +88,7 @@ export function useTool<Task extends ToolTask, Output>(
     generation: {
       isRunning: generation.isRunning,
       blocker: generation.blocker,
+      // Clearing `tool.run` dismisses the run's failure.
       failure: hasRun ? generation.failure : null,
       start: () => void generateOutput(),
       stop: generation.stop,

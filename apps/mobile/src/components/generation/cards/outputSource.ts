@@ -1,7 +1,7 @@
 import type { Platform } from '@creator-planner/core/platforms';
 
-import { useAccount } from '../../data/account/AccountContext.ts';
-import { useFocusedSubscription } from '../../data/useFocusedSubscription.ts';
+import { useAccount } from '../../../data/account/AccountContext.ts';
+import { useFocusedSubscription } from '../../../data/useFocusedSubscription.ts';
 
 /** `interrupted`: the run ended early, and the creator has not kept or discarded its output yet. */
 export type OutputPhase = 'streaming' | 'interrupted' | 'complete';

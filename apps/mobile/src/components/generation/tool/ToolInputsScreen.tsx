@@ -3,22 +3,23 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
-import { useAccount } from '../../data/account/AccountContext.ts';
-import { useLocalSelector } from '../../data/useLocalValue.ts';
-import { Button, ButtonRow } from '../../ui/Button.tsx';
-import { Note } from '../../ui/Note.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
-import { useIsCompactLayout } from '../../ui/useIsCompactLayout.ts';
+import { useAccount } from '../../../data/account/AccountContext.ts';
+import { useLocalSelector } from '../../../data/useLocalValue.ts';
+import { Button, ButtonRow } from '../../../ui/Button.tsx';
+import { Note } from '../../../ui/Note.tsx';
+import { Screen } from '../../../ui/Screen.tsx';
+import { ScreenHeader } from '../../../ui/ScreenHeader.tsx';
+import { useIsCompactLayout } from '../../../ui/useIsCompactLayout.ts';
+import { GenerationNotice } from '../GenerationNotice.tsx';
 
-import { GenerationNotice } from './GenerationNotice.tsx';
+import type { ToolTask } from './defineTool.ts';
 import { RequestCard } from './RequestCard.tsx';
-import type { ToolTask } from './toolState.ts';
+import { showResult } from './toolActions.ts';
 import type { ToolController } from './useTool.ts';
 
-interface ToolInputsScreenProps<Task extends ToolTask, Output> {
+interface ToolInputsScreenProps<Task extends ToolTask> {
   title: string;
-  controller: ToolController<Task, Output>;
+  controller: ToolController<Task>;
   /** Why the inputs other than the topic cannot be submitted. */
   optionsError?: string | null;
   /** A button beside Generate. */
@@ -33,11 +34,11 @@ function getTopicError(topic: string): string | null {
   return null;
 }
 
-function InputsFooter<Task extends ToolTask, Output>({
+function InputsFooter<Task extends ToolTask>({
   controller: { tool, generation },
   optionsError = null,
   secondaryAction,
-}: ToolInputsScreenProps<Task, Output>): ReactNode {
+}: ToolInputsScreenProps<Task>): ReactNode {
   const isCompact = useIsCompactLayout();
   const inputError = useLocalSelector(tool.topic, getTopicError) ?? optionsError;
   const noteText = generation.isRunning ? 'Still writing your last one.' : inputError;
@@ -67,28 +68,23 @@ function InputsFooter<Task extends ToolTask, Output>({
   );
 }
 
-/** The frame of a tool's inputs: the way back to the last result, and the Generate footer. */
-export function ToolInputsScreen<Task extends ToolTask, Output>(
-  props: ToolInputsScreenProps<Task, Output>,
+/** Lays out a tool's inputs between a link to the last result and the Generate footer. */
+export function ToolInputsScreen<Task extends ToolTask>(
+  props: ToolInputsScreenProps<Task>,
 ): ReactNode {
-  const { tool } = props.controller;
+  const { tool, generation } = props.controller;
   const { localStore } = useAccount();
   const lastRequest = useLocalSelector(tool.state, (state) => state.result?.submission.request);
-
-  function openResult(): void {
-    localStore.setValue(tool.run, null);
-    localStore.updateValue(tool.state, { isResultOpen: true });
-  }
 
   return (
     <Screen footer={<InputsFooter {...props} />}>
       <ScreenHeader title={props.title} />
-      {lastRequest && !props.controller.generation.isRunning && (
+      {lastRequest && !generation.isRunning && (
         <RequestCard
           label="Your last results"
           request={lastRequest}
           icon={ChevronRight}
-          onPress={openResult}
+          onPress={() => showResult(localStore, tool)}
         />
       )}
       {props.children}

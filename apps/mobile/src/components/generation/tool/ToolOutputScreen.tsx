@@ -3,71 +3,30 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 
-import { useAccount } from '../../data/account/AccountContext.ts';
-import { useLocalSelector } from '../../data/useLocalValue.ts';
-import { Banner } from '../../ui/Banner.tsx';
-import { Button, ButtonRow } from '../../ui/Button.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
-import { OfflineBanner } from '../OfflineBanner.tsx';
+import { useAccount } from '../../../data/account/AccountContext.ts';
+import { useLocalSelector } from '../../../data/useLocalValue.ts';
+import { Banner } from '../../../ui/Banner.tsx';
+import { Screen } from '../../../ui/Screen.tsx';
+import { ScreenHeader } from '../../../ui/ScreenHeader.tsx';
+import { OfflineBanner } from '../../OfflineBanner.tsx';
+import { GeneratedOutputNote } from '../GeneratedOutputNote.tsx';
+import { GenerationBlockerNotice } from '../GenerationNotice.tsx';
 
-import { GeneratedOutputNote } from './GeneratedOutputNote.tsx';
-import { GenerationBlockerNotice, GenerationNotice } from './GenerationNotice.tsx';
+import type { Tool, ToolTask } from './defineTool.ts';
+import { OutputFooter, type OutputFooterProps } from './OutputFooter.tsx';
 import { RequestCard } from './RequestCard.tsx';
-import { replaceResult, showInputs, type Tool, type ToolTask } from './toolState.ts';
+import { replaceResult, showInputs } from './toolActions.ts';
 import type { DisplayedOutput } from './useDisplayedOutput.ts';
-import type { GenerationControls, ToolController } from './useTool.ts';
 
-interface ToolOutputScreenProps<Task extends ToolTask, Output> {
+interface ToolOutputScreenProps<Task extends ToolTask> extends OutputFooterProps<Task> {
   title: string;
-  controller: ToolController<Task, Output>;
-  source: DisplayedOutput<Task, Output>;
+  source: DisplayedOutput<Task>;
   /** The options of the request, displayed under its topic. */
   summary: string;
-  /** A run that rewrites one card. The footer reports it while it is active or has failed. */
-  revision?: GenerationControls;
-  /** The footer's main button. It is the caller's to disable while a run is active. */
-  primaryAction: ReactNode;
   children: ReactNode;
 }
 
-function OutputFooter<Task extends ToolTask, Output>({
-  controller,
-  source,
-  revision,
-  primaryAction,
-}: ToolOutputScreenProps<Task, Output>): ReactNode {
-  const isRevisionReported =
-    revision && (revision.isRunning || (revision.failure && !controller.generation.failure));
-  const generation = isRevisionReported ? revision : controller.generation;
-
-  return (
-    <>
-      {!generation.blocker && (
-        <GenerationNotice generation={generation} onRetry={generation.start} />
-      )}
-      {source.phase === 'interrupted' ? (
-        <ButtonRow>
-          <Button label="Discard" variant="secondary" onPress={controller.discardPartialOutput} />
-          <Button label="Keep this much" shouldGrow onPress={controller.keepPartialOutput} />
-        </ButtonRow>
-      ) : (
-        <ButtonRow>
-          {generation.isRunning && (
-            <Button label="Stop" variant="secondary" onPress={generation.stop} />
-          )}
-          {primaryAction}
-        </ButtonRow>
-      )}
-    </>
-  );
-}
-
-function ResultNote<Task extends ToolTask, Output extends object>({
-  tool,
-}: {
-  tool: Tool<Task, Output>;
-}): ReactNode {
+function ResultNote<Task extends ToolTask>({ tool }: { tool: Tool<Task> }): ReactNode {
   const result = useLocalSelector(tool.state, (state) => state.result);
   if (!result) return null;
 
@@ -75,9 +34,9 @@ function ResultNote<Task extends ToolTask, Output extends object>({
   return <GeneratedOutputNote task={submission.request.task} output={output} isSample={isSample} />;
 }
 
-/** The frame of a tool's streaming, interrupted or stored output. */
-export function ToolOutputScreen<Task extends ToolTask, Output extends object>(
-  props: ToolOutputScreenProps<Task, Output>,
+/** Lays out a tool's streaming, interrupted or stored output. */
+export function ToolOutputScreen<Task extends ToolTask>(
+  props: ToolOutputScreenProps<Task>,
 ): ReactNode {
   const { title, controller, source, summary, revision, children } = props;
   const { tool, generation } = controller;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '../../ui/Text.tsx';
-import { TextField } from '../../ui/TextField.tsx';
-import { createStyles } from '../../ui/theme.ts';
-import { radii, spacing } from '../../ui/tokens.ts';
+import { Text } from '../../../ui/Text.tsx';
+import { TextField } from '../../../ui/TextField.tsx';
+import { createStyles } from '../../../ui/theme.ts';
+import { radii, spacing } from '../../../ui/tokens.ts';
 
 import { OutputText } from './OutputText.tsx';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getDirectionStyle } from '../../ui/getDirectionStyle.ts';
-import { Text, type TextProps } from '../../ui/Text.tsx';
-import { createStyles } from '../../ui/theme.ts';
+import { getDirectionStyle } from '../../../ui/getDirectionStyle.ts';
+import { Text, type TextProps } from '../../../ui/Text.tsx';
+import { createStyles } from '../../../ui/theme.ts';
 
 interface OutputTextProps extends TextProps {
   text: string;

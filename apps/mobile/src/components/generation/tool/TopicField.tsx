@@ -2,16 +2,16 @@ import { TOPIC_LENGTH } from '@creator-planner/core/generation/topic';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { useAccount } from '../../data/account/AccountContext.ts';
-import type { LocalValue } from '../../data/account/LocalStore.ts';
-import { useLocalValue } from '../../data/useLocalValue.ts';
-import { Card } from '../../ui/Card.tsx';
-import { LengthCounter } from '../../ui/LengthCounter.tsx';
-import { Section, SectionAction } from '../../ui/SectionHeader.tsx';
-import { TextInput } from '../../ui/TextInput.tsx';
-import { createStyles } from '../../ui/theme.ts';
-import { showToast } from '../../ui/toast.ts';
-import { sizes, spacing } from '../../ui/tokens.ts';
+import { useAccount } from '../../../data/account/AccountContext.ts';
+import type { LocalValue } from '../../../data/account/LocalStore.ts';
+import { useLocalValue } from '../../../data/useLocalValue.ts';
+import { Card } from '../../../ui/Card.tsx';
+import { LengthCounter } from '../../../ui/LengthCounter.tsx';
+import { Section, SectionAction } from '../../../ui/SectionHeader.tsx';
+import { TextInput } from '../../../ui/TextInput.tsx';
+import { createStyles } from '../../../ui/theme.ts';
+import { showToast } from '../../../ui/toast.ts';
+import { sizes, spacing } from '../../../ui/tokens.ts';
 
 interface TopicFieldProps {
   definition: LocalValue<string>;

@@ -6,18 +6,18 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAccount } from '../../data/account/AccountContext.ts';
+import { useAccount } from '../../../data/account/AccountContext.ts';
 import {
   isInLibrary,
   type NewLibraryItem,
   saveToLibrary,
-} from '../../data/library/libraryActions.ts';
-import { useStoreValue } from '../../data/useRecords.ts';
-import { useSharing } from '../../data/useSharing.ts';
-import { Button } from '../../ui/Button.tsx';
-import type { IconSource } from '../../ui/Icon.tsx';
-import type { TouchableProps } from '../../ui/Touchable.tsx';
-import { useIsCompactLayout } from '../../ui/useIsCompactLayout.ts';
+} from '../../../data/library/libraryActions.ts';
+import { useStoreValue } from '../../../data/useRecords.ts';
+import { useSharing } from '../../../data/useSharing.ts';
+import { Button } from '../../../ui/Button.tsx';
+import type { IconSource } from '../../../ui/Icon.tsx';
+import type { TouchableProps } from '../../../ui/Touchable.tsx';
+import { useIsCompactLayout } from '../../../ui/useIsCompactLayout.ts';
 
 import type { OutputSource } from './outputSource.ts';
 

@@ -1,18 +1,17 @@
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { Badge } from '../../ui/Badge.tsx';
-import { Button } from '../../ui/Button.tsx';
-import { Card, Divider } from '../../ui/Card.tsx';
-import { SectionHeader } from '../../ui/SectionHeader.tsx';
-import { Skeleton } from '../../ui/Skeleton.tsx';
-import { Text } from '../../ui/Text.tsx';
-import { durations, spacing } from '../../ui/tokens.ts';
+import { Button } from '../../../ui/Button.tsx';
+import { Card, Divider } from '../../../ui/Card.tsx';
+import { SectionHeader } from '../../../ui/SectionHeader.tsx';
+import { Skeleton } from '../../../ui/Skeleton.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { durations, spacing } from '../../../ui/tokens.ts';
 
 import { type CardContent, OutputActions } from './OutputActions.tsx';
 import type { OutputSource } from './outputSource.ts';
+import { WritingBadge } from './WritingBadge.tsx';
 
 /** The parts that let a card be regenerated on its own. */
 export interface CardRevision {
@@ -45,23 +44,19 @@ const ENTER_ANIMATION = {
   animationDuration: durations.slow,
 };
 
-export function WritingBadge(): ReactNode {
-  return <Badge label="Writing" tint="accent" icon={Sparkles} />;
-}
-
 export function OutputCard(props: OutputCardProps): ReactNode {
   const { name, detail, source, text, isEmpty = text === '', isWriting, editor, revision } = props;
   const shouldReduceMotion = useReducedMotion();
-  const [mode, setMode] = useState<'reading' | 'editing' | 'instructing'>('reading');
+  const [mode, setMode] = useState<'reading' | 'editing' | 'revising'>('reading');
   // A retried regeneration can start while the editor is open, and streaming text is not editable.
   const isEditing = mode === 'editing' && source.phase === 'complete';
   const hasDetail = detail !== undefined && !isEmpty && !isWriting && !isEditing;
-  const isWaiting = isEmpty && source.phase === 'streaming';
+  const isPending = isEmpty && source.phase === 'streaming';
 
   function renderContent(): ReactNode {
     if (isEditing) return editor;
     if (!isEmpty) return props.children;
-    if (!isWaiting) return <Text color="textSecondary">Nothing written yet.</Text>;
+    if (!isPending) return <Text color="textSecondary">Nothing written yet.</Text>;
 
     return (
       <View accessible role="progressbar" aria-label={`${name} to come`} style={styles.skeleton}>
@@ -88,13 +83,13 @@ export function OutputCard(props: OutputCardProps): ReactNode {
     return (
       <>
         <Divider />
-        {mode === 'instructing' ? (
+        {mode === 'revising' ? (
           revision?.renderForm(() => setMode('reading'))
         ) : (
           <OutputActions
             content={props}
             onEdit={editor ? () => setMode('editing') : undefined}
-            onRegenerate={revision && (() => setMode('instructing'))}
+            onRegenerate={revision && (() => setMode('revising'))}
             isRegenerateDisabled={revision?.isDisabled}
           />
         )}

@@ -2,13 +2,13 @@ import type { TaskRequest } from '@creator-planner/core/api/generation';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { Card } from '../../ui/Card.tsx';
-import { Icon, type IconSource } from '../../ui/Icon.tsx';
-import { PlatformRow } from '../../ui/PlatformRow.tsx';
-import { useColors } from '../../ui/theme.ts';
-import { Touchable } from '../../ui/Touchable.tsx';
+import { Card } from '../../../ui/Card.tsx';
+import { Icon, type IconSource } from '../../../ui/Icon.tsx';
+import { PlatformRow } from '../../../ui/PlatformRow.tsx';
+import { useColors } from '../../../ui/theme.ts';
+import { Touchable } from '../../../ui/Touchable.tsx';
 
-import type { ToolTask } from './toolState.ts';
+import type { ToolTask } from './defineTool.ts';
 
 interface RequestCardProps {
   /** Read by screen readers, and displayed if there is no `subtitle`. */

@@ -2,16 +2,16 @@ import type { PostParts } from '@creator-planner/core/generation/partialPost';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CheckCircle } from '../../ui/CheckCircle.tsx';
-import { TextField } from '../../ui/TextField.tsx';
-import { sizes, spacing } from '../../ui/tokens.ts';
-import { Touchable } from '../../ui/Touchable.tsx';
+import { CheckCircle } from '../../../ui/CheckCircle.tsx';
+import { TextField } from '../../../ui/TextField.tsx';
+import { sizes, spacing } from '../../../ui/tokens.ts';
+import { Touchable } from '../../../ui/Touchable.tsx';
 
 import { type FieldsCardProps, OutputCard } from './OutputCard.tsx';
 import { useOutputField } from './outputSource.ts';
 import { OutputText } from './OutputText.tsx';
 
-/** Picks one of the hooks. Edit, Copy and Save apply to the picked one. */
+/** Lists the hooks. Edit, Copy and Save apply to the selected one. */
 export function HookCard({ source, revision }: FieldsCardProps<PostParts>): ReactNode {
   const hooks = useOutputField(source, 'hooks');
   const hookIndex = useOutputField(source, 'hookIndex');

@@ -50,7 +50,7 @@ export function RevisionForm({
   return (
     <View style={styles.form}>
       <SectionHeader
-        title="Any changes? · optional"
+        title="What to change · optional"
         accessory={<SectionAction label="Cancel" onPress={onClose} />}
       />
       <TextField

@@ -22,7 +22,7 @@ export function TemplatePicker({ template, updateOptions }: BuilderOptions): Rea
   const picker = useSheet();
 
   return (
-    <Section title={template ? 'Following' : 'From your Library · optional'}>
+    <Section title={template ? 'From your Library' : 'From your Library · optional'}>
       {template ? (
         <Card variant="rows" style={styles.card}>
           <Touchable accessibilityHint="Picks another" onPress={picker.open} style={styles.texts}>

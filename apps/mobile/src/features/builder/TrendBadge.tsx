@@ -3,23 +3,29 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useLocalSelector } from '../../data/useLocalValue.ts';
 import { Badge } from '../../ui/Badge.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { sizes, spacing } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 
-import type { SourceTrend } from './builderState.ts';
+import { BUILDER, type SourceTrend } from './builderState.ts';
+import { isTrendTopic } from './trendInputs.ts';
 
 interface TrendBadgeProps {
   trend: SourceTrend;
   onRemove: () => void;
 }
 
-/** Names the trend that the post is based on. */
+/** Shows that the post is based on a trend, and names the trend unless the topic does. */
 export function TrendBadge({ trend, onRemove }: TrendBadgeProps): ReactNode {
+  const label = useLocalSelector(BUILDER.topic, (topic) =>
+    isTrendTopic(topic, trend) ? 'From a trend' : trend.title,
+  );
+
   return (
     <>
-      <Badge label={trend.title} tint={trend.platform} icon={TrendingUp} />
+      <Badge label={label} tint={trend.platform} icon={TrendingUp} />
       <Touchable aria-label="Remove trend" onPress={onRemove} style={styles.removeButton}>
         <Icon source={X} size={16} color="textSecondary" />
       </Touchable>

@@ -25,6 +25,7 @@ test('Undo restores a cleared topic', async () => {
 });
 
 test.each([
+  ['', 'Add a topic to get started.'],
   ['ab ', 'Add a topic of at least 3 characters.'],
   ['a'.repeat(201), 'Shorten the topic to 200 characters.'],
 ])('a topic outside the limits disables Generate and says why (%#)', async (topic, message) => {

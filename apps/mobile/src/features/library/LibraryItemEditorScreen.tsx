@@ -87,6 +87,7 @@ export function LibraryItemEditorScreen({
         <EmptyState
           icon={BookmarkX}
           title={`This ${kindName} was deleted`}
+          message="It was removed on another device."
           action={{ label: 'Go back', onPress: navigation.goBack }}
         />
       </Screen>

@@ -57,6 +57,7 @@ export function LibraryList({ items }: { items: readonly LibraryItem[] }): React
           <EmptyState
             icon={Search}
             title={NO_RESULTS_TITLE}
+            message="Try other words, or remove a filter."
             action={{
               label: 'Show everything',
               onPress: () => localStore.setValue(LIBRARY_FILTER, {}),

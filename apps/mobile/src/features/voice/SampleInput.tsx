@@ -37,9 +37,8 @@ function getSampleError(text: string, isFull: boolean): string | null {
   const { length } = text.trim();
   if (isFull) return 'Remove a sample to add this one.';
   if (length < min) return `Use at least ${min} characters.`;
-  return length > max
-    ? `${formatCount(length - max, 'character')} over. Shorten it to add it.`
-    : null;
+  if (length > max) return `${formatCount(length - max, 'character')} over. Shorten it to add it.`;
+  return null;
 }
 
 interface AddSampleButtonProps {

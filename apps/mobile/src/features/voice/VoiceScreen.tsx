@@ -22,6 +22,7 @@ import { useSheet } from '../../ui/useSheet.ts';
 import { PostedDraftList } from './PostedDraftList.tsx';
 import { SampleCard } from './SampleCard.tsx';
 import { AddSampleButton, SAMPLE_INPUT, SampleField } from './SampleInput.tsx';
+import { SampleTips } from './SampleTips.tsx';
 import { VoiceSummaryCard } from './VoiceSummaryCard.tsx';
 
 export function VoiceScreen(): ReactNode {
@@ -63,7 +64,9 @@ export function VoiceScreen(): ReactNode {
       )}
       {!isFull && <AddButton label="Pick from your posted drafts" onPress={draftPicker.open} />}
 
-      {samples.length > 0 && (
+      {samples.length === 0 ? (
+        <SampleTips />
+      ) : (
         <Section title="Your samples">
           <View style={styles.samples}>
             {samples.map((sample, index) => (

@@ -29,6 +29,7 @@ interface ToolInputsScreenProps<Task extends ToolTask> {
 
 function getTopicError(topic: string): string | null {
   const { length } = topic.trim();
+  if (length === 0) return 'Add a topic to get started.';
   if (length < TOPIC_LENGTH.min) return `Add a topic of at least ${TOPIC_LENGTH.min} characters.`;
   if (length > TOPIC_LENGTH.max) return `Shorten the topic to ${TOPIC_LENGTH.max} characters.`;
   return null;

@@ -87,6 +87,7 @@ const useStyles = createStyles((colors) => ({
   card: { paddingVertical: spacing.md },
   focusedCard: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   input: { minHeight: sizes.touchTarget },
-  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  // The minimum height is that of a badge, so removing one does not move the inputs below.
+  details: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   badge: { flex: 1, flexDirection: 'row' },
 }));

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../ui/Text.tsx';
 import { spacing } from '../../../ui/tokens.ts';
+import { useIsCompactLayout } from '../../../ui/useIsCompactLayout.ts';
 
 import { ThumbnailSketch } from './ThumbnailSketch.tsx';
 
@@ -11,16 +12,17 @@ type Sketch = Omit<ThumbnailConcept, 'subject'>;
 
 const BACK_SKETCH: Sketch = { overlayText: 'Would you click?', emotion: 'curiosity' };
 const FRONT_SKETCH: Sketch = { overlayText: 'Your next video', emotion: 'surprise' };
-const SKETCH_WIDTH = 184;
 
 export function LabIntroduction(): ReactNode {
+  const sketchWidth = useIsCompactLayout() ? 112 : 184;
+
   return (
     <View style={styles.container}>
       <View style={styles.backSketch}>
-        <ThumbnailSketch {...BACK_SKETCH} width={SKETCH_WIDTH} />
+        <ThumbnailSketch {...BACK_SKETCH} width={sketchWidth} />
       </View>
       <View style={styles.frontSketch}>
-        <ThumbnailSketch {...FRONT_SKETCH} width={SKETCH_WIDTH} />
+        <ThumbnailSketch {...FRONT_SKETCH} width={sketchWidth} />
       </View>
       <Text variant="subheading" style={styles.text}>
         Plan the click before you film
@@ -33,11 +35,16 @@ export function LabIntroduction(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+  },
   backSketch: { transform: [{ translateX: -44 }, { rotate: '-6deg' }] },
   frontSketch: {
     marginTop: -spacing.lg,
-    marginBottom: spacing.xl,
+    marginBottom: spacing.lg,
     transform: [{ translateX: 44 }, { rotate: '4deg' }],
   },
   text: { marginTop: spacing.xs, textAlign: 'center' },

@@ -56,17 +56,17 @@ export function TitleList({ source }: { source: OutputSource<VideoIdeas> }): Rea
               onPress={() => titleMenu.open(title)}
               style={styles.button}
             >
-              <View style={styles.texts}>
-                <OutputText
-                  text={title}
-                  variant="rowTitle"
-                  isWriting={isWriting && index === titles.length - 1}
-                />
+              <OutputText
+                text={title}
+                variant="rowTitle"
+                isWriting={isWriting && index === titles.length - 1}
+              />
+              <View style={styles.details}>
                 <Text variant="caption" color="textSecondary">
                   {`${title.length}/${MAX_LAB_TITLE_LENGTH} characters`}
                 </Text>
+                <Icon source={Ellipsis} size={18} color="textSecondary" />
               </View>
-              <Icon source={Ellipsis} color="textSecondary" />
             </Touchable>
             <StarButton
               itemText={title}
@@ -101,14 +101,7 @@ export function TitleList({ source }: { source: OutputSource<VideoIdeas> }): Rea
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
-  button: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    padding: spacing.md,
-    paddingRight: spacing.sm,
-  },
-  texts: { flex: 1, gap: 2 },
+  button: { flex: 1, gap: 2, paddingVertical: spacing.md, paddingLeft: spacing.md },
+  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   skeleton: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.lg },
 });

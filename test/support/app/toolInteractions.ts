@@ -6,7 +6,7 @@ import { server } from './remoteServer.ts';
 
 export const TOPIC = '5-minute desk stretches';
 
-export async function openTool(name) {
+async function openTool(name) {
   await openTab('Create');
   await pressButton(name);
 }

@@ -57,7 +57,6 @@ export function LibraryList({ items }: { items: readonly LibraryItem[] }): React
           <EmptyState
             icon={Search}
             title={NO_RESULTS_TITLE}
-            message="Try other words, or remove a filter."
             action={{
               label: 'Show everything',
               onPress: () => localStore.setValue(LIBRARY_FILTER, {}),

@@ -13,7 +13,7 @@ import { spacing } from '../../ui/tokens.ts';
 const TIPS = [
   { icon: PenLine, text: 'You wrote every word yourself' },
   { icon: Heart, text: 'You’d happily post it again' },
-  { icon: Shuffle, text: 'Each shows another side of you' },
+  { icon: Shuffle, text: 'It shows another side of you' },
 ];
 
 export function SampleTips(): ReactNode {

@@ -86,7 +86,6 @@ export function OutputActions({
           icon={Pencil}
           disabled={isIncomplete}
           onPress={onEdit}
-          style={styles.firstAction}
         />
       )}
       {onRegenerate && (
@@ -121,6 +120,4 @@ export function OutputActions({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 22 },
   fullRow: { justifyContent: 'space-between', columnGap: 6 },
-  // Without its icon, the label is narrower than the touch target and would be indented.
-  firstAction: { alignItems: 'flex-start' },
 });

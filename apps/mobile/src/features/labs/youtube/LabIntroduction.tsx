@@ -28,7 +28,7 @@ export function LabIntroduction(): ReactNode {
         Plan the click before you film
       </Text>
       <Text color="textSecondary" style={styles.text}>
-        {`Get up to ${TITLE_COUNT.max} titles, and thumbnail ideas you can shoot with your phone.`}
+        {`Get up to ${TITLE_COUNT.max} titles, plus thumbnail ideas to shoot on your phone.`}
       </Text>
     </View>
   );
@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
+    padding: spacing.sm,
   },
   backSketch: { transform: [{ translateX: -44 }, { rotate: '-6deg' }] },
   frontSketch: {

@@ -14,8 +14,8 @@ test('pasted text with a hook and a body can be audited', () => {
   expect(describePasteBlocker('Stop sitting.\nThese five stretches take a minute.')).toBeNull();
 });
 
-test('a single pasted sentence has no body to audit', () => {
-  expect(describePasteBlocker('These five stretches take a minute each.')).toBe(
+test('a few pasted words have no body to audit', () => {
+  expect(describePasteBlocker('Stop sitting all day.')).toBe(
     'Add 20+ characters after the first line or sentence.',
   );
 });

@@ -43,6 +43,34 @@ test('a long first paragraph is split at its first sentence', () => {
   expect(splitPastedText(text).hook).toBe('Sitting all day?');
 });
 
+test('a first line too short for a hook extends into the next', () => {
+  expect(splitPastedText('POV:\nyou finally stretch\nYour back has waited all day.')).toEqual({
+    hook: 'POV:\nyou finally stretch',
+    body: 'Your back has waited all day.',
+  });
+});
+
+test.each([
+  ['monday reset 🧘🏽‍♀️✨ five stretches that I do at my desk', 'monday reset 🧘🏽‍♀️✨'],
+  ['朝のストレッチ✨椅子から立たずにできる五分間の簡単な運動を紹介します', '朝のストレッチ✨'],
+])('"%s" has no sentence end, and is split after its emoji', (text, expectedHook) => {
+  expect(splitPastedText(text).hook).toBe(expectedHook);
+});
+
+test('a caption without a sentence end or an emoji is split between words', () => {
+  const hook = 'the five stretches that I do every single morning before I';
+  const body = 'open my laptop and honestly my back has never felt this good';
+
+  expect(splitPastedText(`${hook} ${body}`)).toEqual({ hook, body });
+});
+
+test('a split between words leaves a body long enough to audit', () => {
+  expect(splitPastedText('POV:\nyou finally stretch after eight hours at a desk ✨')).toEqual({
+    hook: 'POV:\nyou finally stretch after',
+    body: 'eight hours at a desk ✨',
+  });
+});
+
 test('splitting loses nothing but whitespace', () => {
   const unit = fc.constantFrom('word', ' ', '.', '?', '。', '\n', '\r', '🛑', '#tag');
 

@@ -18,9 +18,21 @@ test('the trailing hashtag block comes last', () => {
   expect(text).toBe('Hook\n\nBody\n\nAsk\n\n#desk #筋トレ\n#5k');
 });
 
-test.each(['I love #yoga', 'My rank:\n#1'])('the body %j has no hashtag block', (body) => {
-  expect(buildPostText({ ...fields, body }).text).toBe(`Hook\n\n${body}\n\nAsk`);
-});
+test.each(['#a1 #b2, #c3 ✨', '✨#desk · #posture'])(
+  'the decorated hashtags %j come last',
+  (line) => {
+    const { text } = buildPostText({ ...fields, body: `Body\n${line}` });
+
+    expect(text).toBe(`Hook\n\nBody\n\nAsk\n\n${line}`);
+  },
+);
+
+test.each(['I love #yoga', 'My rank:\n#1', 'Done\n🎉'])(
+  'the body %j has no hashtag block',
+  (body) => {
+    expect(buildPostText({ ...fields, body }).text).toBe(`Hook\n\n${body}\n\nAsk`);
+  },
+);
 
 test('line breaks, emoji and accents come out as typed', () => {
   const body = 'Cafe\u0301 👩🏽‍💻\n\n\n  indented';

@@ -10,7 +10,8 @@ export interface PostText {
   text: string;
 }
 
-const HASHTAG_WORD_PATTERN = new RegExp(`^${HASHTAG_PATTERN.source}`, 'u');
+const ALPHANUMERIC_PATTERN = /[\p{L}\p{N}]/u;
+const HASHTAG_WORD_PATTERN = new RegExp(`^[^\\p{L}\\p{N}#]*${HASHTAG_PATTERN.source}`, 'u');
 
 function joinParagraphs(paragraphs: string[]): string {
   return paragraphs
@@ -19,8 +20,13 @@ function joinParagraphs(paragraphs: string[]): string {
     .join('\n\n');
 }
 
+/** Emoji and punctuation are prose on a line of their own, but not beside hashtags. */
 function hasProse(line: string): boolean {
-  return line.split(/\s+/).some((word) => word !== '' && !HASHTAG_WORD_PATTERN.test(word));
+  if (!ALPHANUMERIC_PATTERN.test(line)) return line.trim() !== '';
+
+  return line
+    .split(/\s+/)
+    .some((word) => ALPHANUMERIC_PATTERN.test(word) && !HASHTAG_WORD_PATTERN.test(word));
 }
 
 /** Separates the trailing lines of `body` that hold only hashtags. */

@@ -148,6 +148,22 @@ test('teleprompter', async ({ app, page, captureState }) => {
   await captureState('teleprompter-countdown');
 });
 
+test('teleprompter stage directions', async ({ app, captureState }) => {
+  const script = [
+    {
+      label: 'Shot 1',
+      text: '(Side view: you, slumped at the desk)\nBeen here since nine?',
+      seconds: 2,
+    },
+    { label: 'Shot 2', text: '[Close-up of the clock]', seconds: 2 },
+    { label: 'Shot 3', text: 'Sit tall. (Breathe in) Now twist.', seconds: 4 },
+  ];
+  await app.launch({ drafts: [buildDraft({ script })] });
+  await openDraft(app, /Your back/);
+  await app.pressButton('Teleprompter');
+  await captureState('teleprompter-stage-directions');
+});
+
 test('teleprompter long text', async ({ app, captureState }) => {
   const blankScriptDraft = buildDraft({ script: [{ label: '', text: '', seconds: 0 }] });
   await app.launch({

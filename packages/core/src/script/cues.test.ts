@@ -32,6 +32,28 @@ test('a stage direction without seconds lasts one second', () => {
   expect(buildSheet({ text: '[close-up]', seconds: 0 }).totalSeconds).toBe(1);
 });
 
+test('stage directions take none of the seconds of a section', () => {
+  const text = '(Side view: you, slumped) Stop. [Sit up. Slowly.] Now lean right.';
+
+  const { cues } = buildSheet({ text, seconds: 8 });
+
+  expect(cues.map((cue) => cue.startSeconds)).toEqual([0, 2]);
+});
+
+test('a stage direction before the first sentence belongs to the heading', () => {
+  const { cues } = buildSheet({ text: '(Side view)\nSit tall.' });
+
+  expect(cues).toMatchObject([
+    { text: 'Sit tall.', heading: { stageDirections: ['(Side view)'] } },
+  ]);
+});
+
+test('a stage direction keeps the punctuation that follows it', () => {
+  const { cues } = buildSheet({ text: 'Lean back (slowly).' });
+
+  expect(cues).toMatchObject([{ text: 'Lean back', stageDirections: ['(slowly).'] }]);
+});
+
 test('a blank section takes no time', () => {
   expect(buildSheet({ text: ' \n', seconds: 5 }, { seconds: 3 }).totalSeconds).toBe(3);
 });
@@ -39,11 +61,11 @@ test('a blank section takes no time', () => {
 test('only the first cue of a section has its label', () => {
   const { cues } = buildSheet({ label: 'Move 1', text: 'Sit tall. Lean back.' });
 
-  expect(cues.map((cue) => cue.sectionLabel)).toEqual(['Move 1', null]);
+  expect(cues.map((cue) => cue.heading?.label)).toEqual(['Move 1', undefined]);
 });
 
 test('a section without a label is labelled with its number', () => {
-  expect(buildSheet({}, { label: '' }).cues[1].sectionLabel).toBe('Section 2');
+  expect(buildSheet({}, { label: '' }).cues[1].heading.label).toBe('Section 2');
 });
 
 test.each([

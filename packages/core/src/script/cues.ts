@@ -1,12 +1,19 @@
 import type { ScriptSection } from '../records/draft.ts';
 
+import { getSectionLabel } from './getSectionLabel.ts';
+import { parseSectionText, type Sentence } from './parseSectionText.ts';
 import { getSectionSeconds } from './scriptTiming.ts';
 
+export interface SectionHeading {
+  label: string;
+  /** The stage directions before the section's first sentence. */
+  stageDirections: string[];
+}
+
 /** A sentence or line of a script, and when the teleprompter reaches it. */
-export interface Cue {
-  text: string;
-  /** The label of the section that this cue starts, or null inside a section. */
-  sectionLabel: string | null;
+export interface Cue extends Sentence {
+  /** The heading of the section that this cue starts, or null inside a section. */
+  heading: SectionHeading | null;
   startSeconds: number;
 }
 
@@ -17,36 +24,31 @@ export interface CueSheet {
 
 const MIN_SECTION_SECONDS = 1;
 
-// A sentence of a few characters, such as "1." or "Dr.", stays with the one that follows it.
-const SENTENCE = /\S.{3,200}?(?:[.!?؟।]["”’)\]]*(?=\s)|[。！？]+[」』）]*)/u;
-const UNPUNCTUATED_WORDS = /\S.{0,200}(?=\s|$)/u;
-const UNSPACED_CHARACTERS = /\S{1,200}\p{M}*/u;
-const CUE_PATTERN = new RegExp(
-  [SENTENCE, UNPUNCTUATED_WORDS, UNSPACED_CHARACTERS].map(({ source }) => source).join('|'),
-  'gu',
-);
-
-/** Divides each section's seconds among its sentences by length. Blank sections are omitted. */
+/**
+ * Divides each section's seconds among its sentences by length. Stage directions take no time, and
+ * blank sections are omitted.
+ */
 export function buildCueSheet(script: readonly ScriptSection[]): CueSheet {
   const cues: Cue[] = [];
   let totalSeconds = 0;
 
   for (const [sectionIndex, section] of script.entries()) {
-    const texts = section.text.match(CUE_PATTERN);
-    if (!texts) continue;
+    const { leadingDirections, sentences } = parseSectionText(section.text);
+    if (sentences.length === 0) continue;
 
-    const label = section.label.trim() || `Section ${sectionIndex + 1}`;
+    const label = getSectionLabel(section, sectionIndex);
     const sectionSeconds = Math.max(getSectionSeconds(section), MIN_SECTION_SECONDS);
-    const characterCount = texts.join('').length;
+    const characterCount = sentences.reduce((count, { text }) => count + text.length, 0);
 
     let characterOffset = 0;
-    for (const text of texts) {
+    for (const sentence of sentences) {
+      const elapsedFraction = characterOffset / Math.max(characterCount, 1);
       cues.push({
-        text: text.trimEnd(),
-        sectionLabel: characterOffset === 0 ? label : null,
-        startSeconds: totalSeconds + (sectionSeconds * characterOffset) / characterCount,
+        ...sentence,
+        heading: characterOffset === 0 ? { label, stageDirections: leadingDirections } : null,
+        startSeconds: totalSeconds + sectionSeconds * elapsedFraction,
       });
-      characterOffset += text.length;
+      characterOffset += sentence.text.length;
     }
     totalSeconds += sectionSeconds;
   }

@@ -16,7 +16,7 @@ const UNSPACED_WRITING_SYSTEMS = [
 
 // A word runs from a letter or digit to the next whitespace, dash or ellipsis.
 const WORD_PATTERN = /[\p{L}\p{N}][^\s—–…]*/gu;
-const STAGE_DIRECTION_PATTERN = /\[[^[\]]*\]|[(（][^()（）]*[)）]/g;
+export const STAGE_DIRECTION_PATTERN = /\[[^[\]]*\]|[(（][^()（）]*[)）]/g;
 
 /** Counts the words of `text`. For a writing system without spaces, the count is an estimate. */
 export function countWords(text: string): number {

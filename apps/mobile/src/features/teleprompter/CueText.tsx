@@ -1,6 +1,6 @@
-import type { Cue } from '@creator-planner/core/script/cues';
+import type { Cue, SectionHeading } from '@creator-planner/core/script/cues';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { type DerivedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { getDirectionStyle } from '../../ui/getDirectionStyle.ts';
@@ -10,7 +10,7 @@ import { spacing } from '../../ui/tokens.ts';
 interface CueTextProps {
   cue: Cue;
   index: number;
-  isSectionEnd: boolean;
+  nextCue: Cue | undefined;
   fontSize: number;
   lineHeight: number;
   cueOffsets: DerivedValue<number[]>;
@@ -18,12 +18,47 @@ interface CueTextProps {
   onHeightChange: (index: number, height: number) => void;
 }
 
-const LABEL_HEIGHT = 24;
+interface HeadingTextProps {
+  heading: SectionHeading;
+  style: StyleProp<ViewStyle>;
+}
 
+function StageDirections({ texts }: { texts: string[] }): ReactNode {
+  if (texts.length === 0) return null;
+  const text = texts.join(' ');
+
+  return (
+    <Text color="onEmphasisSecondary" allowFontScaling={false} style={getDirectionStyle(text)}>
+      {text}
+    </Text>
+  );
+}
+
+function HeadingText({ heading: { label, stageDirections }, style }: HeadingTextProps): ReactNode {
+  return (
+    <View style={[styles.heading, style]}>
+      <Text
+        variant="control"
+        color="accent"
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={getDirectionStyle(label)}
+      >
+        {label}
+      </Text>
+      <StageDirections texts={stageDirections} />
+    </View>
+  );
+}
+
+/**
+ * The top of a cue is its first spoken line, which reaches the reading line at `startSeconds`. A
+ * heading is therefore laid out at the end of the preceding cue, or above the first cue.
+ */
 export const CueText = memo(function CueText({
   cue,
   index,
-  isSectionEnd,
+  nextCue,
   fontSize,
   lineHeight,
   cueOffsets,
@@ -37,35 +72,31 @@ export const CueText = memo(function CueText({
   return (
     <Animated.View
       onLayout={(event) => onHeightChange(index, event.nativeEvent.layout.height)}
-      style={[styles.cue, isSectionEnd && styles.sectionEnd, positionStyle]}
+      style={[styles.cue, positionStyle]}
     >
-      {cue.sectionLabel !== null && (
+      {index === 0 && cue.heading && (
+        <HeadingText heading={cue.heading} style={styles.firstHeading} />
+      )}
+      {cue.text !== '' && (
         <Text
-          variant="control"
-          color="accent"
+          variant="rowTitle"
+          color="onEmphasis"
+          // The teleprompter has a text size control of its own.
           allowFontScaling={false}
-          numberOfLines={1}
-          style={[styles.label, getDirectionStyle(cue.text)]}
+          style={[{ fontSize, lineHeight }, getDirectionStyle(cue.text)]}
         >
-          {cue.sectionLabel}
+          {cue.text}
         </Text>
       )}
-      <Text
-        variant="rowTitle"
-        color="onEmphasis"
-        // The teleprompter has a text size control of its own.
-        allowFontScaling={false}
-        style={[{ fontSize, lineHeight }, getDirectionStyle(cue.text)]}
-      >
-        {cue.text}
-      </Text>
+      <StageDirections texts={cue.stageDirections} />
+      {nextCue?.heading && <HeadingText heading={nextCue.heading} style={styles.nextHeading} />}
     </Animated.View>
   );
 });
 
 const styles = StyleSheet.create({
   cue: { position: 'absolute', top: 0, left: 28, right: spacing.xl, paddingBottom: spacing.md },
-  sectionEnd: { paddingBottom: spacing.xl + LABEL_HEIGHT },
-  // The label is outside the cue's height, so a section's first line starts on the reading line.
-  label: { position: 'absolute', top: -LABEL_HEIGHT, left: 0, right: 0 },
+  heading: { paddingBottom: spacing.xs },
+  firstHeading: { position: 'absolute', bottom: '100%', left: 0, right: 0 },
+  nextHeading: { marginTop: spacing.xl, marginBottom: -spacing.md },
 });

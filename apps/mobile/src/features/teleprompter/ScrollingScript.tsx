@@ -82,7 +82,7 @@ export function ScrollingScript({
                 key={index}
                 cue={cue}
                 index={index}
-                isSectionEnd={Boolean(cues[index + 1]?.sectionLabel)}
+                nextCue={cues[index + 1]}
                 fontSize={fontSize}
                 lineHeight={lineHeight}
                 cueOffsets={cueOffsets}

@@ -76,6 +76,13 @@ test('the text size is remembered', async () => {
   expect(screen.getByText('You own a doorway.')).toHaveStyle({ fontSize: 40 });
 });
 
+test('a stage direction is smaller than the spoken text', async () => {
+  await openTeleprompter([{ label: 'Open', text: '(Side view) Sit tall.', seconds: 2 }]);
+
+  expect(screen.getByText('(Side view)')).toHaveStyle({ fontSize: 15 });
+  expect(screen.getByText('Sit tall.')).toHaveStyle({ fontSize: 36 });
+});
+
 test('a screen reader moves through the script by sentence', async () => {
   await openTeleprompter();
 

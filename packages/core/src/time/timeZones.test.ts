@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 import { expect, test } from 'vitest';
 
-import { isDifferentTimeZone } from './timeZones.ts';
+import { isDifferentTimeZone, resolveTimeZone } from './timeZones.ts';
 
 function getNow(zone) {
   return DateTime.fromISO('2027-01-12T10:00:00Z', { zone });
@@ -25,4 +25,16 @@ test.each([
 
 test('a name that is not an IANA zone is not different', () => {
   expect(isDifferentTimeZone('GMT+03:00', getNow('Europe/Lisbon'))).toBe(false);
+});
+
+test("a supported profile zone takes precedence over the device's", () => {
+  expect(resolveTimeZone('Asia/Tokyo', () => 'Europe/Lisbon')).toBe('Asia/Tokyo');
+});
+
+test("an unsupported profile zone falls back to the device's", () => {
+  expect(resolveTimeZone('Europe/Unknown', () => 'Europe/Lisbon')).toBe('Europe/Lisbon');
+});
+
+test('two unsupported zones still resolve to a valid zone', () => {
+  expect(getNow(resolveTimeZone('Europe/Unknown', () => 'GMT+03:00')).isValid).toBe(true);
 });

@@ -17,3 +17,14 @@ export function isDifferentTimeZone(timeZone: string, now: DateTime): boolean {
     now.toUTC().plus({ months }).toMillis(),
   ).some((timeMs) => zone.offset(timeMs) !== now.zone.offset(timeMs));
 }
+
+/**
+ * The profile's time zone, or the device's if this device's `Intl` lacks it, as an old Android lacks
+ * Europe/Kyiv. If the device's zone has no IANA name either, returns Luxon's name for the system zone.
+ */
+export function resolveTimeZone(profileTimeZone: string, getDeviceTimeZone: () => string): string {
+  if (IANAZone.create(profileTimeZone).isValid) return profileTimeZone;
+
+  const deviceTimeZone = getDeviceTimeZone();
+  return IANAZone.create(deviceTimeZone).isValid ? deviceTimeZone : 'local';
+}

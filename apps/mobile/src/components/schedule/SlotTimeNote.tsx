@@ -8,12 +8,12 @@ import type { ReactNode } from 'react';
 
 import { useReminderTimeText } from '../../data/reminders/useReminderTimeText.ts';
 import { useNow } from '../../data/useNow.ts';
-import { useProfile } from '../../data/useProfile.ts';
+import { useTimeZone } from '../../data/useTimeZone.ts';
 import { Note } from '../../ui/Note.tsx';
 
 /** Says what scheduling at `slotTime` will do. */
 export function SlotTimeNote({ slotTime }: { slotTime: SlotTime }): ReactNode {
-  const { timezone } = useProfile();
+  const timeZone = useTimeZone();
   const now = useNow();
   const reminderTimeText = useReminderTimeText(slotTime);
 
@@ -21,7 +21,7 @@ export function SlotTimeNote({ slotTime }: { slotTime: SlotTime }): ReactNode {
     return <Note icon={CalendarCheck} text="In the past. Use it to log a post you’ve made." />;
   }
 
-  const zoneText = `${formatTimeZone(timezone)} time`;
+  const zoneText = `${formatTimeZone(timeZone)} time`;
   if (!reminderTimeText) return <Note icon={Globe} text={zoneText} />;
 
   return <Note icon={Bell} text={`We’ll remind you at ${reminderTimeText}, ${zoneText}`} />;

@@ -2,6 +2,7 @@ import { listReminders, type Reminder } from '@creator-planner/core/planner/remi
 import { listScheduledPosts } from '@creator-planner/core/planner/scheduledPosts';
 import { getReminderInstant } from '@creator-planner/core/planner/slotTime';
 import { PROFILE_ID } from '@creator-planner/core/records/profile';
+import { resolveTimeZone } from '@creator-planner/core/time/timeZones';
 import { DateTime } from 'luxon';
 
 import type { Account } from '../../data/account/openAccount.ts';
@@ -86,12 +87,13 @@ export class ReminderReconciler {
     const isPermitted = localStore.getValue(NOTIFICATION_PERMISSION) === 'granted';
     if (!profile?.remindersOn || !isPermitted) return [];
 
+    const timeZone = resolveTimeZone(profile.timezone, device.getTimeZone);
     const posts = listScheduledPosts(store.listRecords('slots'), store.listRecords('drafts'));
     const reminders = listReminders(posts, {
-      now: DateTime.fromMillis(device.getTimeMs(), { zone: profile.timezone }),
+      now: DateTime.fromMillis(device.getTimeMs(), { zone: timeZone }),
       uses24HourClock: device.uses24HourClock(),
     });
-    return reminders.map((reminder) => ({ ...reminder, timeZone: profile.timezone, isExact }));
+    return reminders.map((reminder) => ({ ...reminder, timeZone, isExact }));
   }
 
   async #applyRequest(request: ReminderRequest): Promise<void> {

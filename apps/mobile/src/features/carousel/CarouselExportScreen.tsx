@@ -84,7 +84,7 @@ export function CarouselExportScreen({
   const draft = useRecord('drafts', draftId);
 
   function editSlides(slideIndex?: number): void {
-    navigation.navigate('SlidesEditor', { draftId, slideIndex });
+    navigation.navigate('SlidesEditor', { draftId, slideIndex }, { pop: true });
   }
 
   if (!draft) return <MissingDraftScreen />;

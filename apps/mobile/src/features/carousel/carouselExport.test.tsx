@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { launchEditor, openOnlyDraft } from '../../../../../test/support/app/draftEditor.ts';
+import { goBack } from '../../../../../test/support/app/goBack.ts';
 import { pressButton, pressControl } from '../../../../../test/support/app/interactions.ts';
 import { startApp } from '../../../../../test/support/app/launchApp.tsx';
 import { buildDraft } from '../../../../../test/support/builders.ts';
@@ -66,7 +67,7 @@ test('the theme cannot change during an export', async () => {
   expect(screen.getByRole('radio', { name: 'Pop' })).toBeDisabled();
 });
 
-test('a denied permission offers the system settings and saves nothing', async () => {
+test('a denied permission offers the system settings', async () => {
   const { media, sharing } = await openExport();
   media.requestSavePermission.mockResolvedValue(false);
 
@@ -74,6 +75,15 @@ test('a denied permission offers the system settings and saves nothing', async (
   await pressButton('Settings');
 
   expect(sharing.openSystemSettings).toHaveBeenCalled();
+});
+
+test('a denied permission saves no slide', async () => {
+  const { media } = await openExport();
+  media.requestSavePermission.mockResolvedValue(false);
+
+  await pressButton('Save to Photos');
+  await screen.findByText(/allow Creator Planner to add photos/);
+
   expect(media.saveImage).not.toHaveBeenCalled();
 });
 
@@ -146,6 +156,16 @@ test('Edit opens an overlong slide in the slides editor', async () => {
   await pressButton('Edit');
 
   expect(await screen.findByDisplayValue('Twist')).toBeOnTheScreen();
+});
+
+test('Export in the slides editor returns to the open export screen', async () => {
+  await openExport();
+  await pressButton('Edit slides');
+  await pressButton('Export');
+
+  await goBack();
+
+  expect(await screen.findByRole('button', { name: 'Schedule' })).toBeOnTheScreen();
 });
 
 test('slide text ignores the system font scale', async () => {

@@ -32,6 +32,8 @@ export function SlidesEditorScreen({ route, navigation }: ScreenProps<'SlidesEdi
 
   return (
     <ItemListEditor
+      // The export screen can return with another `slideIndex`, and `autoFocus` needs a mount.
+      key={slideIndex}
       draftId={draftId}
       list={SLIDE_LIST}
       initialIndex={slideIndex}
@@ -39,7 +41,7 @@ export function SlidesEditorScreen({ route, navigation }: ScreenProps<'SlidesEdi
       secondaryAction={{
         label: 'Export',
         icon: ImageDown,
-        onPress: () => navigation.navigate('CarouselExport', { draftId }),
+        onPress: () => navigation.navigate('CarouselExport', { draftId }, { pop: true }),
       }}
     />
   );

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { movePointerToDay, startDrag } from '../support/browser/dragPost.ts';
 import { test } from '../support/browser/fixtures.ts';
+import { buildDraft, buildSlot } from '../support/builders.ts';
 import { buildPostRecords } from '../support/scheduledPosts.ts';
 
 async function launchPlanner(app, postFields) {
@@ -9,6 +10,35 @@ async function launchPlanner(app, postFields) {
   await app.openTab('Planner');
   return otherDevice;
 }
+
+/** Monday's posts fill more than the viewport. "Towel workout" is an unscheduled draft. */
+async function launchBusyWeek(app) {
+  const drafts = Array.from({ length: 8 }, () => buildDraft());
+  const slots = drafts.map(({ id }) => buildSlot({ draftId: id, date: '2027-01-11' }));
+  const newestDraft = buildDraft({ hook: 'Towel workout', updatedAt: '2027-01-05T09:00:00.000Z' });
+  await app.launch({ drafts: [...drafts, newestDraft], slots });
+}
+
+test('a busy week opens at today', async ({ app }) => {
+  await launchBusyWeek(app);
+
+  await app.openTab('Planner');
+
+  await expect(app.findControl('button', 'Add a post on Tuesday 12 January')).toBeInViewport();
+});
+
+test('a busy week scrolls to the post that was just scheduled', async ({ app }) => {
+  await launchBusyWeek(app);
+  await app.openTab('Planner');
+  await app.openTab('Create');
+  await app.pressButton(/Towel workout/);
+
+  await app.pressButton('Schedule');
+  await app.pressControl('radio', 'Sunday 17 January');
+  await app.pressButton(/^Schedule for/);
+
+  await expect(app.findControl('checkbox', 'Posted: Towel workout')).toBeInViewport({ ratio: 1 });
+});
 
 test('a long-press drag moves a post to another day and keeps its time', async ({ app, page }) => {
   const otherDevice = await launchPlanner(app, { slot: { time: '07:15' } });

@@ -48,6 +48,10 @@ test('editor sheets', async ({ app, captureState }) => {
 
   await app.pressButton('Insert from Library');
   await captureState('editor-library');
+
+  await app.pressButton(/^I tried/);
+  await app.findText('Replace your hook?').waitFor();
+  await captureState('editor-replace-hook');
 });
 
 test('editor script', async ({ app, context, captureState }) => {

@@ -42,9 +42,18 @@ test('drafts are proposed by descending score, and unaudited ones last', () => {
 test.each([
   ['a blank draft', { hook: ' ', body: '', cta: '' }],
   ['a draft over its limit', { platform: 'instagram', hook: '', body: 'a'.repeat(2_201), cta: '' }],
+  ['a bare hook', { body: '', cta: '' }],
+  ['a draft with an unfilled placeholder', { hook: 'I tried [habit] for 30 days' }],
   ['a conflict copy', { isConflictCopy: true }],
 ])('%s is not proposed', (_name, fields) => {
   expect(listDraftIds(createProposal({ candidates: [buildCandidate(fields)] }))).toEqual([]);
+});
+
+test('a carousel without a caption is proposed', () => {
+  const slides = [{ heading: 'Twist', text: 'Sit tall.' }];
+  const candidates = [buildCandidate({ id: 'carousel', body: '', slides })];
+
+  expect(listDraftIds(createProposal({ candidates }))).toEqual(['carousel']);
 });
 
 test('a draft scheduled in another week is not proposed', () => {

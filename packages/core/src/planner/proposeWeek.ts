@@ -1,11 +1,12 @@
 import type { DateTime } from 'luxon';
 
 import { isDraftBlank } from '../drafts/draftContent.ts';
-import { findLengthViolation } from '../drafts/postLength.ts';
 import type { Audit } from '../records/audit.ts';
 import type { Draft } from '../records/draft.ts';
 import type { SlotTime } from '../records/slot.ts';
+import { findUnfilledPlaceholder } from '../tips/rules/unfilledPlaceholder.ts';
 
+import { describeScheduleBlocker } from './describeScheduleBlocker.ts';
 import { buildWeek } from './periods.ts';
 import type { ScheduledPost } from './scheduledPosts.ts';
 import { spreadSlotTimes } from './spreadSlotTimes.ts';
@@ -44,9 +45,14 @@ function getRankingScore({ lastAudit }: Candidate): number {
   return lastAudit?.creatorScore ?? -1;
 }
 
+/** A complete draft has a body, slides or a script, and no unfilled placeholder. */
+function isDraftComplete(draft: Draft): boolean {
+  return !isDraftBlank({ ...draft, hook: '', cta: '' }) && !findUnfilledPlaceholder(draft);
+}
+
 /** A conflict copy is excluded because it is a second version of another draft. */
 function canPropose(draft: Draft): boolean {
-  return !draft.isConflictCopy && !isDraftBlank(draft) && !findLengthViolation(draft);
+  return !draft.isConflictCopy && isDraftComplete(draft) && !describeScheduleBlocker(draft);
 }
 
 function selectBestCandidates({ candidates, posts }: ProposalInputs, count: number): Candidate[] {

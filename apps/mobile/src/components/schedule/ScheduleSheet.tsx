@@ -1,5 +1,5 @@
+import { describeScheduleBlocker } from '@creator-planner/core/planner/describeScheduleBlocker';
 import { getInitialSlotTime } from '@creator-planner/core/planner/initialSlotTime';
-import { isInPast } from '@creator-planner/core/planner/slotTime';
 import type { Draft } from '@creator-planner/core/records/draft';
 import type { SlotTime } from '@creator-planner/core/records/slot';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -7,25 +7,21 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAccount } from '../../data/account/AccountContext.ts';
-import type { LocalValue } from '../../data/account/LocalStore.ts';
 import { scheduleDraft } from '../../data/drafts/draftActions.ts';
 import { useScheduledPosts } from '../../data/drafts/useScheduledPosts.ts';
-import { useEnableReminders } from '../../data/reminders/useEnableReminders.ts';
 import { useNow } from '../../data/useNow.ts';
-import { useProfile } from '../../data/useProfile.ts';
 import { useRecord } from '../../data/useRecords.ts';
 import { useTimeFormat } from '../../data/useTimeFormat.ts';
 import { useServices } from '../../services/ServicesContext.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Note } from '../../ui/Note.tsx';
 import { Sheet, SheetHeader } from '../../ui/Sheet.tsx';
-import { showToast } from '../../ui/toast.ts';
 import { spacing } from '../../ui/tokens.ts';
 import type { SheetController } from '../../ui/useSheet.ts';
 
-import { describeScheduleBlocker } from './describeScheduleBlocker.ts';
 import { SlotTimeNote } from './SlotTimeNote.tsx';
 import { SlotTimePicker } from './SlotTimePicker.tsx';
+import { useScheduledToast } from './useScheduledToast.ts';
 
 export interface ScheduleRequest {
   draftId: string;
@@ -39,47 +35,30 @@ interface ScheduleSheetProps {
   onScheduled?: (slotTime: SlotTime) => void;
 }
 
-const HAS_OFFERED_REMINDERS: LocalValue<boolean> = {
-  key: 'hasOfferedReminders',
-  defaultValue: false,
-};
-
 function ScheduleForm({
   draft,
   state,
   onScheduled,
 }: ScheduleSheetProps & { draft: Draft }): ReactNode {
-  const { store, localStore } = useAccount();
+  const { store } = useAccount();
   const { diagnostics, haptics } = useServices();
-  const { remindersOn } = useProfile();
   const posts = useScheduledPosts();
   const now = useNow();
   const { formatSlotTime } = useTimeFormat();
-  const enableReminders = useEnableReminders();
+  const showScheduledToast = useScheduledToast();
 
   const [slotTime, setSlotTime] = useState(() =>
     getInitialSlotTime({ draftId: draft.id, date: state.value?.date }, posts, now),
   );
   const blockerText = describeScheduleBlocker(draft);
 
-  function showConfirmation(): void {
-    const message = `Scheduled for ${formatSlotTime(slotTime)}`;
-    if (remindersOn || isInPast(slotTime, now) || localStore.getValue(HAS_OFFERED_REMINDERS)) {
-      showToast({ message });
-      return;
-    }
-
-    localStore.setValue(HAS_OFFERED_REMINDERS, true);
-    showToast({ message, action: { label: 'Remind me', onPress: () => void enableReminders() } });
-  }
-
   function confirmSchedule(): void {
-    scheduleDraft(store, draft.id, slotTime);
+    scheduleDraft(store, { draftId: draft.id, slotTime, now });
     haptics.playFeedback('success');
     diagnostics.logEvent({ name: 'post_scheduled', platform: draft.platform });
 
     state.close(() => {
-      showConfirmation();
+      showScheduledToast(draft.id);
       onScheduled?.(slotTime);
     });
   }

@@ -1,7 +1,9 @@
 import { createBlankContent } from '@creator-planner/core/drafts/draftContent';
+import { isInPast } from '@creator-planner/core/planner/slotTime';
 import type { Draft, DraftContent } from '@creator-planner/core/records/draft';
 import type { SlotTime } from '@creator-planner/core/records/slot';
 import type { RecordStore } from '@creator-planner/sync/RecordStore';
+import type { DateTime } from 'luxon';
 
 import type { Account } from '../account/openAccount.ts';
 
@@ -33,8 +35,13 @@ export function deleteDraft(store: RecordStore, draftId: string): void {
   }
 }
 
-/** Creates the draft's slot, or moves it if it has one. */
-export function scheduleDraft(store: RecordStore, draftId: string, { date, time }: SlotTime): void {
-  const posted = store.getRecord('slots', draftId)?.posted ?? false;
+/** Creates or moves the draft's slot. A posted slot stays posted only if `slotTime` is past. */
+export function scheduleDraft(
+  store: RecordStore,
+  { draftId, slotTime, now }: { draftId: string; slotTime: SlotTime; now: DateTime },
+): void {
+  const { date, time } = slotTime;
+  const wasPosted = store.getRecord('slots', draftId)?.posted ?? false;
+  const posted = wasPosted && isInPast(slotTime, now);
   store.saveRecord('slots', { id: draftId, draftId, date, time, posted });
 }

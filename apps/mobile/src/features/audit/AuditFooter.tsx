@@ -1,8 +1,8 @@
+import { describeScheduleBlocker } from '@creator-planner/core/planner/describeScheduleBlocker';
 import type { Draft } from '@creator-planner/core/records/draft';
 import type { ReactNode } from 'react';
 
 import { GenerationNotice } from '../../components/generation/GenerationNotice.tsx';
-import { describeScheduleBlocker } from '../../components/schedule/describeScheduleBlocker.ts';
 import { ScheduleButton } from '../../components/schedule/ScheduleButton.tsx';
 import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { Note } from '../../ui/Note.tsx';

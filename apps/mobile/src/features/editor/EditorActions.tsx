@@ -1,4 +1,6 @@
+import { isDraftBlank } from '@creator-planner/core/drafts/draftContent';
 import { buildFullPostText } from '@creator-planner/core/drafts/postText';
+import { describeScheduleBlocker } from '@creator-planner/core/planner/describeScheduleBlocker';
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -6,7 +8,6 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
-import { describeScheduleBlocker } from '../../components/schedule/describeScheduleBlocker.ts';
 import { ScheduleButton } from '../../components/schedule/ScheduleButton.tsx';
 import { useAccount } from '../../data/account/AccountContext.ts';
 import { useSharing } from '../../data/useSharing.ts';
@@ -27,6 +28,8 @@ export function EditorActions({ draftId, canAudit }: EditorActionsProps): ReactN
   const { store } = useAccount();
   const navigation = useNavigation();
   const scheduleBlocker = useDraftValue(draftId, describeScheduleBlocker) ?? null;
+  // A blank draft is not an error. The footer's status line explains its disabled buttons.
+  const isBlank = useDraftValue(draftId, isDraftBlank);
   const { shareText } = useSharing();
   const isCompact = useIsCompactLayout();
 
@@ -44,7 +47,7 @@ export function EditorActions({ draftId, canAudit }: EditorActionsProps): ReactN
 
   return (
     <>
-      {scheduleBlocker !== null && (
+      {scheduleBlocker !== null && !isBlank && (
         <Text variant="caption" color="danger">
           {scheduleBlocker}
         </Text>

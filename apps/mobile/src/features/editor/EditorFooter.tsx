@@ -1,4 +1,5 @@
 import { describeAuditBlocker } from '@creator-planner/core/audit/describeAuditBlocker';
+import { isDraftBlank } from '@creator-planner/core/drafts/draftContent';
 import { MAX_POST_LENGTHS } from '@creator-planner/core/drafts/postLength';
 import { buildPostText } from '@creator-planner/core/drafts/postText';
 import type { Platform } from '@creator-planner/core/platforms';
@@ -32,10 +33,12 @@ function PostCounter({ draftId, platform }: EditorFooterProps): ReactNode {
 
 /** Returns why Audit is disabled. Offline, it still opens an audit that is on the device. */
 function useAuditBlocker(draftId: string): string | null {
+  const isBlank = useDraftValue(draftId, isDraftBlank);
   const lengthBlocker = useDraftValue(draftId, describeAuditBlocker);
   const hasAudit = useRecords('audits').some((audit) => audit.draftId === draftId);
   const isOnline = useIsOnline();
 
+  if (isBlank) return 'Write something first.';
   return lengthBlocker ?? (isOnline || hasAudit ? null : 'Needs connection to audit.');
 }
 

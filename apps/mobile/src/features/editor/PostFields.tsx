@@ -2,22 +2,17 @@ import { MAX_YOUTUBE_TITLE_LENGTH } from '@creator-planner/core/drafts/postLengt
 import { buildPostText } from '@creator-planner/core/drafts/postText';
 import { getFieldName } from '@creator-planner/core/drafts/textAddress';
 import type { Platform } from '@creator-planner/core/platforms';
-import Bookmark from 'lucide-react-native/icons/bookmark';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LibraryPicker } from '../../components/library/LibraryPicker.tsx';
-import { useAccount } from '../../data/account/AccountContext.ts';
-import { insertLibraryItem } from '../../data/library/libraryActions.ts';
-import { Button } from '../../ui/Button.tsx';
 import { Card, Divider } from '../../ui/Card.tsx';
 import { LengthCounter } from '../../ui/LengthCounter.tsx';
 import { Text } from '../../ui/Text.tsx';
 import type { TextInputHandle } from '../../ui/TextInput.tsx';
 import { spacing } from '../../ui/tokens.ts';
-import { useSheet } from '../../ui/useSheet.ts';
 
 import { DraftInput, type DraftInputProps } from './DraftInput.tsx';
+import { InsertButton } from './InsertButton.tsx';
 import { useDraftValue } from './useDraftValue.ts';
 
 interface PostFieldsProps {
@@ -51,30 +46,6 @@ function TitleCounter({ draftId }: { draftId: string }): ReactNode {
   const length = useDraftValue(draftId, (draft) => buildPostText(draft).title?.length);
   if (length === undefined) return null;
   return <LengthCounter length={length} maxLength={MAX_YOUTUBE_TITLE_LENGTH} />;
-}
-
-function InsertButton({ draftId }: { draftId: string }): ReactNode {
-  const { store } = useAccount();
-  const picker = useSheet();
-
-  return (
-    <>
-      <Button
-        label="Insert"
-        aria-label="Insert from Library"
-        icon={Bookmark}
-        variant="plain"
-        size="small"
-        onPress={picker.open}
-        style={styles.insertButton}
-      />
-      <LibraryPicker
-        state={picker}
-        title="Insert from Library"
-        onSelect={(item) => insertLibraryItem(store, draftId, item)}
-      />
-    </>
-  );
 }
 
 export function PostFields(props: PostFieldsProps): ReactNode {
@@ -124,6 +95,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingTop: 13,
   },
-  insertButton: { marginLeft: 'auto', marginVertical: -13 },
   body: { minHeight: 96 },
 });

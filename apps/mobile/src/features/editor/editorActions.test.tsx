@@ -35,6 +35,19 @@ async function fixHashtagTip() {
   await pressButton('Keep the first 5');
 }
 
+async function insertLibraryHook(draft) {
+  await launchEditor(draft, { library: [buildLibraryItem({ text: 'Zero sweat.' })] });
+  await pressButton('Insert from Library');
+  await pressButton('Zero sweat.');
+}
+
+async function scheduleOnWednesday() {
+  await launchEditor();
+  await pressButton('Schedule');
+  await pressControl('radio', 'Wednesday 13 January');
+  await pressButton(/^Schedule for/);
+}
+
 test('Share hands the post text to the system', async () => {
   const { services } = await launchEditor(buildDraft(SHORT_FIELDS));
 
@@ -55,10 +68,15 @@ test.each([
   expect(services.sharing.copyText).toHaveBeenCalledWith(expectedText);
 });
 
-test('at the limit the counter is red and Schedule is available', async () => {
+test('at the limit the counter is red', async () => {
   await launchEditor(buildDraft({ hook: '', cta: '', body: 'a'.repeat(2_200) }));
 
   expect(screen.getByText('2,200 / 2,200')).toHaveStyle({ color: LIGHT_COLORS.danger });
+});
+
+test('at the limit Schedule is enabled', async () => {
+  await launchEditor(buildDraft({ hook: '', cta: '', body: 'a'.repeat(2_200) }));
+
   expect(screen.getByRole('button', { name: 'Schedule' })).toBeEnabled();
 });
 
@@ -82,15 +100,23 @@ test('switching to YouTube turns the hook into a title with its own limit', asyn
   expect(screen.getByRole('button', { name: 'Schedule' })).toBeDisabled();
 });
 
-test('scheduling stores the slot and leads to the Planner', async () => {
-  await launchEditor();
+test('a blank draft cannot be scheduled', async () => {
+  await launchEditor(buildDraft({ hook: ' ', body: '', cta: '' }));
 
-  await pressButton('Schedule');
-  await pressControl('radio', 'Wednesday 13 January');
-  await pressButton(/^Schedule for/);
+  expect(screen.getByRole('button', { name: 'Schedule' })).toBeDisabled();
+  expect(screen.getByText('Write something first.')).toBeOnTheScreen();
+});
+
+test('scheduling stores the slot', async () => {
+  await scheduleOnWednesday();
+
+  await waitForRows('select date from slots', [{ date: '2027-01-13' }]);
+});
+
+test('scheduling leads to the Planner', async () => {
+  await scheduleOnWednesday();
 
   expect(await screen.findByRole('tab', { name: 'Planner' })).toBeSelected();
-  await waitForRows('select date from slots', [{ date: '2027-01-13' }]);
 });
 
 test('offline, Audit is disabled for a draft without an audit', async () => {
@@ -102,7 +128,7 @@ test('offline, Audit is disabled for a draft without an audit', async () => {
   expect(screen.getByText(/^Needs connection/)).toBeOnTheScreen();
 });
 
-test('the buttons give their room to the text while the keyboard leaves little', async () => {
+test('the action buttons are hidden while the keyboard leaves too little height', async () => {
   setKeyboardHeight(Dimensions.get('window').height - 315);
 
   await launchEditor();
@@ -120,13 +146,26 @@ test('Preview shows the text that was just typed', async () => {
   expect(screen.getAllByText(/Fresh from the keyboard/)).not.toHaveLength(0);
 });
 
-test('Insert puts a hook from the Library into the draft', async () => {
-  await launchEditor(buildDraft(), { library: [buildLibraryItem({ text: 'Zero sweat.' })] });
-
-  await pressButton('Insert from Library');
-  await pressButton('Zero sweat.');
+test('Insert puts a hook from the Library into an empty hook', async () => {
+  await insertLibraryHook(buildDraft({ hook: '' }));
 
   expect(screen.getByLabelText('Hook')).toHaveDisplayValue('Zero sweat.');
+});
+
+test('Insert replaces a non-empty hook after confirmation', async () => {
+  await insertLibraryHook(buildDraft({ hook: 'Sit less' }));
+
+  await pressButton('Replace hook');
+
+  expect(screen.getByLabelText('Hook')).toHaveDisplayValue('Zero sweat.');
+});
+
+test('cancelling the confirmation of Insert keeps the hook', async () => {
+  await insertLibraryHook(buildDraft({ hook: 'Sit less' }));
+
+  await pressButton('Cancel');
+
+  expect(screen.getByLabelText('Hook')).toHaveDisplayValue('Sit less');
 });
 
 test('a tip’s fix edits the draft', async () => {

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 
 import { useAccount } from '../../data/account/AccountContext.ts';
 import { scheduleDraft } from '../../data/drafts/draftActions.ts';
+import { useNow } from '../../data/useNow.ts';
 import { useProfile } from '../../data/useProfile.ts';
 import { useServices } from '../../services/ServicesContext.ts';
 import { Button } from '../../ui/Button.tsx';
@@ -29,6 +30,7 @@ export function ProposalFooter({
   const { store } = useAccount();
   const { diagnostics, haptics } = useServices();
   const { weeklyTarget } = useProfile();
+  const now = useNow();
   const countText = formatCount(posts.length, 'post');
   // The creator can move a proposed post to another week.
   const weekPosts = posts.filter(({ slotTime }) => getWeekStart(slotTime.date) === weekStart);
@@ -39,7 +41,7 @@ export function ProposalFooter({
 
   function schedulePosts(): void {
     for (const { draft, slotTime } of posts) {
-      scheduleDraft(store, draft.id, slotTime);
+      scheduleDraft(store, { draftId: draft.id, slotTime, now });
       diagnostics.logEvent({ name: 'post_scheduled', platform: draft.platform });
     }
 

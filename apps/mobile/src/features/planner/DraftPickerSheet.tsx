@@ -1,11 +1,14 @@
+import { isDraftBlank } from '@creator-planner/core/drafts/draftContent';
 import { formatDate } from '@creator-planner/core/time/dateText';
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import SquarePen from 'lucide-react-native/icons/square-pen';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { DraftRow } from '../../components/drafts/DraftRow.tsx';
+import { NEW_POST_DATE } from '../../components/schedule/newPostDate.ts';
 import type { ScheduleRequest } from '../../components/schedule/ScheduleSheet.tsx';
+import { useAccount } from '../../data/account/AccountContext.ts';
 import { useDraftSummaries } from '../../data/drafts/useDraftSummaries.ts';
 import { AddButton } from '../../ui/AddButton.tsx';
 import { CardSegment, getSegmentPosition } from '../../ui/Card.tsx';
@@ -20,7 +23,7 @@ interface DraftListProps {
 }
 
 function DraftList({ onSelectDraft, onWritePost }: DraftListProps): ReactNode {
-  const summaries = useDraftSummaries();
+  const summaries = useDraftSummaries().filter(({ draft }) => !isDraftBlank(draft));
   const options = [
     ...summaries.filter(({ slot }) => !slot),
     ...summaries.filter(({ slot }) => slot && !slot.posted),
@@ -61,15 +64,24 @@ interface DraftPickerSheetProps {
 }
 
 export function DraftPickerSheet({ state, onSelect }: DraftPickerSheetProps): ReactNode {
+  const { localStore } = useAccount();
   const navigation = useNavigation();
+
+  useFocusEffect(useCallback(() => localStore.setValue(NEW_POST_DATE, undefined), [localStore]));
+
   const date = state.value;
   if (date === undefined) return null;
+
+  function openPostBuilder(): void {
+    localStore.setValue(NEW_POST_DATE, date);
+    navigation.navigate('PostBuilder');
+  }
 
   return (
     <Sheet state={state} title={`Pick a draft for ${formatDate(date, 'ccc d LLL')}`} hasList>
       <DraftList
         onSelectDraft={(draftId) => state.close(() => onSelect({ draftId, date }))}
-        onWritePost={() => state.close(() => navigation.navigate('PostBuilder'))}
+        onWritePost={() => state.close(openPostBuilder)}
       />
     </Sheet>
   );

@@ -59,14 +59,14 @@ export function PlannerScreen({ route }: BottomTabScreenProps<TabParamList, 'Pla
         <SegmentedControl
           options={MODE_OPTIONS}
           value={mode}
-          onChange={(nextMode) => setSelection({ mode: nextMode, date })}
+          onChange={(nextMode) => setSelection({ mode: nextMode, date, shouldScroll: true })}
         />
       }
     >
       <PeriodView
         period={period}
-        selectedDate={date}
-        onSelectDate={(nextDate) => setSelection({ mode, date: nextDate })}
+        selection={selection}
+        onSelectDate={(nextDate) => setSelection({ mode, date: nextDate, shouldScroll: false })}
         sheets={sheets}
       />
 
@@ -74,7 +74,7 @@ export function PlannerScreen({ route }: BottomTabScreenProps<TabParamList, 'Pla
       <PostNowSheet state={postNowSheet} posts={posts} onReschedule={scheduleSheet.open} />
       <ScheduleSheet
         state={scheduleSheet}
-        onScheduled={(slotTime) => setSelection({ mode, date: slotTime.date })}
+        onScheduled={(slotTime) => setSelection({ mode, date: slotTime.date, shouldScroll: true })}
       />
     </TabScreen>
   );

@@ -1,13 +1,12 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { goBack } from '../../../../../test/support/app/goBack.ts';
 import {
   enterText,
   openTab,
   pressButton,
-  pressControl,
   waitForRows,
 } from '../../../../../test/support/app/interactions.ts';
-import { setAppState } from '../../../../../test/support/app/launchApp.tsx';
 import { launchPlanner } from '../../../../../test/support/app/launchPlanner.ts';
 import { buildDraft } from '../../../../../test/support/builders.ts';
 import { buildPostRecords } from '../../../../../test/support/scheduledPosts.ts';
@@ -17,12 +16,6 @@ const draft = buildDraft({ hook: 'Towel workout' });
 async function pickDraft(dateText) {
   await pressButton(`Add a post on ${dateText}`);
   await pressButton(/Towel workout/);
-}
-
-async function openPostNow(postFields) {
-  const app = await launchPlanner(buildPostRecords(postFields));
-  await pressButton(/^Desk resets/);
-  return app;
 }
 
 describe('adding a post', () => {
@@ -53,6 +46,17 @@ describe('adding a post', () => {
     await pressButton(/^Schedule for/);
 
     await waitForRows('select date from slots', [{ date: '2027-01-11' }]);
+  });
+
+  test('the toast of a past date offers to mark the post as posted', async () => {
+    await launchPlanner({ drafts: [draft] });
+    await pickDraft('Monday 11 January');
+    await pressButton(/^Schedule for/);
+    const toast = (await screen.findByText('Scheduled for Mon 18:00')).parent;
+
+    await fireEvent.press(within(toast).getByRole('button', { name: 'Mark posted' }));
+
+    await waitForRows('select status from drafts', [{ status: 'posted' }]);
   });
 
   test('a day with a slot takes another', async () => {
@@ -102,6 +106,41 @@ describe('adding a post', () => {
 
     expect(await screen.findByLabelText('Topic')).toBeOnTheScreen();
   });
+
+  test('the picker omits a blank draft', async () => {
+    await launchPlanner({ drafts: [buildDraft({ hook: '', body: '', cta: '' })] });
+
+    await pressButton('Add a post on Friday 15 January');
+
+    expect(await screen.findByText('No drafts to schedule')).toBeOnTheScreen();
+  });
+
+  test('a post written for a day preselects that day', async () => {
+    await launchPlanner();
+    await pressButton('Add a post on Saturday 16 January');
+    await pressButton('Write a new post');
+    await enterText('Topic', 'Desk stretches');
+    await pressButton('Generate');
+    await pressButton('Save as draft');
+
+    await pressButton('Schedule');
+
+    expect(await screen.findByRole('radio', { name: 'Saturday 16 January' })).toBeChecked();
+  });
+
+  test('the day of an abandoned post is not preselected for another draft', async () => {
+    await launchPlanner({ drafts: [draft] });
+    await pressButton('Add a post on Saturday 16 January');
+    await pressButton('Write a new post');
+    await screen.findByLabelText('Topic');
+    await goBack();
+    await openTab('Create');
+    await pressButton(/Towel workout/);
+
+    await pressButton('Schedule');
+
+    expect(await screen.findByRole('radio', { name: 'Tuesday 12 January' })).toBeChecked();
+  });
 });
 
 describe('an overdue slot', () => {
@@ -121,91 +160,5 @@ describe('an overdue slot', () => {
     await pressButton('Reschedule');
 
     expect(screen.getByRole('button', { name: 'Schedule for Tue 18:00' })).toBeEnabled();
-  });
-});
-
-describe('Post now', () => {
-  test('the post text is copied', async () => {
-    const { services } = await openPostNow({ draft: { body: 'Sit tall.\n#desk', cta: 'Try it.' } });
-
-    await pressButton('Copy the text');
-
-    expect(services.sharing.copyText).toHaveBeenCalledWith(
-      'Desk resets\n\nSit tall.\n\nTry it.\n\n#desk',
-    );
-  });
-
-  test('a YouTube title and description are copied separately', async () => {
-    const { services } = await openPostNow({
-      draft: { platform: 'youtube', body: 'Sit tall.', cta: '' },
-    });
-
-    await pressButton('Copy the title');
-    await pressButton('Copy the description');
-
-    expect(services.sharing.copyText.mock.calls).toEqual([['Desk resets'], ['Sit tall.']]);
-  });
-
-  test("the platform's app is opened by an https link", async () => {
-    const { services } = await openPostNow({ draft: { platform: 'linkedin' } });
-
-    await pressButton('Open LinkedIn');
-
-    expect(services.sharing.openUrl).toHaveBeenCalledWith('https://www.linkedin.com/feed/');
-  });
-
-  test('a draft without slides has no step for them', async () => {
-    await openPostNow({ draft: { slides: [] } });
-
-    expect(screen.queryByText('Save the slides')).not.toBeOnTheScreen();
-  });
-
-  test('"Mark as posted" sets the status to posted', async () => {
-    await openPostNow();
-
-    await pressButton('Mark as posted');
-
-    await waitForRows('select status from drafts', [{ status: 'posted' }]);
-  });
-
-  test('rescheduling to another week displays that week', async () => {
-    await openPostNow();
-
-    await pressButton('Reschedule');
-    const sheetHeader = screen.getByRole('heading', { name: 'Schedule' }).parent;
-    await fireEvent.press(within(sheetHeader).getByRole('button', { name: 'Next week' }));
-    await pressControl('radio', 'Monday 18 January');
-    await pressButton(/^Schedule for/);
-
-    expect(screen.getByRole('button', { name: /^Desk resets.*18 January/ })).toBeOnTheScreen();
-  });
-
-  test('removing the slot returns the status to draft', async () => {
-    await openPostNow();
-
-    await pressButton('Remove');
-    await setAppState('background');
-
-    await waitForRows('select status from drafts', [{ status: 'draft' }]);
-  });
-
-  test('Undo restores a removed slot', async () => {
-    await openPostNow();
-    await pressButton('Remove');
-    expect(screen.getByText('0/4')).toBeOnTheScreen();
-
-    await pressButton('Undo');
-
-    expect(screen.getByText('1/4')).toBeOnTheScreen();
-  });
-
-  test('a slot is not counted while the deletion of its draft can be undone', async () => {
-    await openPostNow();
-    await pressButton('Edit draft');
-
-    await pressButton('Draft options');
-    await pressButton('Delete draft');
-
-    expect(screen.getByText('0/4')).toBeOnTheScreen();
   });
 });

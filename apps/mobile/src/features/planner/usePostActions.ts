@@ -3,6 +3,8 @@ import { formatLongDate } from '@creator-planner/core/time/dateText';
 
 import { useAccount } from '../../data/account/AccountContext.ts';
 import { deleteWithUndo } from '../../data/deleteWithUndo.ts';
+import { scheduleDraft } from '../../data/drafts/draftActions.ts';
+import { useNow } from '../../data/useNow.ts';
 import { useServices } from '../../services/ServicesContext.ts';
 import { showToast } from '../../ui/toast.ts';
 
@@ -17,10 +19,11 @@ interface PostActions {
 export function usePostActions(post: ScheduledPost): PostActions {
   const { store } = useAccount();
   const { haptics } = useServices();
+  const now = useNow();
   const slotId = post.draft.id;
 
-  function setDate(date: string): void {
-    store.updateRecord('slots', slotId, { date });
+  function undoMove(): void {
+    store.updateRecord('slots', slotId, { date: post.date, posted: post.posted });
   }
 
   return {
@@ -29,11 +32,11 @@ export function usePostActions(post: ScheduledPost): PostActions {
       if (!post.posted) haptics.playFeedback('success');
     },
     moveToDate(date) {
-      setDate(date);
+      scheduleDraft(store, { draftId: post.draft.id, slotTime: { date, time: post.time }, now });
       haptics.playFeedback('success');
       showToast({
         message: `Moved to ${formatLongDate(date)}`,
-        action: { label: 'Undo', onPress: () => setDate(post.date) },
+        action: { label: 'Undo', onPress: undoMove },
       });
     },
     removeSlot() {

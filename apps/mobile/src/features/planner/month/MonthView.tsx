@@ -17,7 +17,7 @@ import { MonthCalendar } from './MonthCalendar.tsx';
 
 export function MonthView({
   period,
-  selectedDate,
+  selection: { date: selectedDate },
   onSelectDate,
   sheets,
 }: PeriodViewProps): ReactNode {

@@ -9,12 +9,13 @@ import { Badge } from '../../../ui/Badge.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { sizes, spacing } from '../../../ui/tokens.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
-import type { PeriodViewProps } from '../periodViewProps.ts';
 
-export function WeekSwitcher({
-  selectedDate,
-  onSelectDate,
-}: Pick<PeriodViewProps, 'selectedDate' | 'onSelectDate'>): ReactNode {
+interface WeekSwitcherProps {
+  selectedDate: string;
+  onSelectDate: (date: string) => void;
+}
+
+export function WeekSwitcher({ selectedDate, onSelectDate }: WeekSwitcherProps): ReactNode {
   const today = getIsoDate(useNow());
 
   function selectWeek(date: string): void {

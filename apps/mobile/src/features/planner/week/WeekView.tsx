@@ -11,20 +11,17 @@ import { TimeZoneOffer } from '../TimeZoneOffer.tsx';
 import { DayRow } from './DayRow.tsx';
 import { DraggablePost } from './DraggablePost.tsx';
 import { DragPreview } from './DragPreview.tsx';
+import { useScrollToSelection } from './useScrollToSelection.ts';
 import { useWeekDrag } from './useWeekDrag.ts';
 import { useWeekLayout } from './useWeekLayout.ts';
 import { WeekProgress } from './WeekProgress.tsx';
 import { WeekSwitcher } from './WeekSwitcher.tsx';
 
-export function WeekView({
-  period,
-  selectedDate,
-  onSelectDate,
-  sheets,
-}: PeriodViewProps): ReactNode {
+export function WeekView({ period, selection, onSelectDate, sheets }: PeriodViewProps): ReactNode {
   const { layout, measureViewport, measureContent, measureHeader, measureDay } = useWeekLayout();
-  const { drag, scrollRef, handleScroll } = useWeekDrag(period.days, layout);
+  const { drag, scrollRef, scrollOffset, handleScroll } = useWeekDrag(period.days, layout);
   useScrollToTop(scrollRef);
+  useScrollToSelection(selection, layout, { scrollRef, scrollOffset });
 
   return (
     <View onLayout={measureViewport} style={styles.viewport}>
@@ -38,8 +35,8 @@ export function WeekView({
           <OfflineBanner />
           <TimeZoneOffer />
           <View>
-            <WeekProgress week={period} selectedDate={selectedDate} />
-            <WeekSwitcher selectedDate={selectedDate} onSelectDate={onSelectDate} />
+            <WeekProgress week={period} selectedDate={selection.date} />
+            <WeekSwitcher selectedDate={selection.date} onSelectDate={onSelectDate} />
           </View>
         </View>
 

@@ -6,9 +6,11 @@ import { launchPlanner } from '../../../../../../test/support/app/launchPlanner.
 import { buildPostRecords } from '../../../../../../test/support/scheduledPosts.ts';
 
 const DAY_HEIGHT = 60;
+const MONDAY_Y = 0.5 * DAY_HEIGHT;
 const WEDNESDAY_Y = 2.5 * DAY_HEIGHT;
 const FRIDAY_Y = 4.5 * DAY_HEIGHT;
 const records = buildPostRecords({ slot: { date: '2027-01-13', time: '07:15' } });
+const postedRecords = buildPostRecords({ slot: { date: '2027-01-13', posted: true } });
 
 function getPostCard() {
   return screen.getByRole('button', { name: /^Desk resets/ });
@@ -72,6 +74,26 @@ test('Undo reverts a drop', async () => {
   await pressButton('Undo');
 
   expect(getPostCard()).toHaveAccessibleName(/Wednesday 13 January/);
+});
+
+test.each([
+  ['2027-01-15', false, FRIDAY_Y],
+  ['2027-01-11', true, MONDAY_Y],
+])('a posted slot dropped on %s has posted = %s', async (date, posted, absoluteY) => {
+  await launchPlanner(postedRecords);
+
+  await dropPostAt(absoluteY);
+
+  await waitForRows('select date, posted from slots', [{ date, posted }]);
+});
+
+test('Undo of a drop marks a posted slot as posted again', async () => {
+  await launchPlanner(postedRecords);
+  await dropPostAt(FRIDAY_Y);
+
+  await pressButton('Undo');
+
+  expect(screen.getByRole('checkbox', { name: /^Posted/ })).toBeChecked();
 });
 
 test('a drop outside the days changes nothing', async () => {

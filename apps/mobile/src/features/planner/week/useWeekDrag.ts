@@ -28,7 +28,7 @@ export interface WeekDrag {
 export function useWeekDrag(
   days: PlannerDay[],
   layout: WeekLayout,
-): { drag: WeekDrag } & Omit<EdgeScroll, 'scrollOffset'> {
+): { drag: WeekDrag } & EdgeScroll {
   const { haptics } = useServices();
   const [draggedDraftId, setDraggedDraftId] = useState<string | null>(null);
   const [hoveredDate, setHoveredDate] = useState<string>();
@@ -73,6 +73,7 @@ export function useWeekDrag(
       setDraggedDraftId,
     },
     scrollRef,
+    scrollOffset,
     handleScroll,
   };
 }

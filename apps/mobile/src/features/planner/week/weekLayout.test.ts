@@ -1,4 +1,4 @@
-import { findDayIndex, getEdgeScrollVelocity } from './weekLayout.ts';
+import { findDayIndex, getEdgeScrollVelocity, getScrollOffsetForDay } from './weekLayout.ts';
 
 const layout = {
   viewportTop: 100,
@@ -32,4 +32,20 @@ test.each([
 
 test('the scroll velocity does not increase beyond the edge', () => {
   expect(getEdgeScrollVelocity(layout, 900)).toBe(getEdgeScrollVelocity(layout, 500));
+});
+
+test('a visible day keeps the scroll offset', () => {
+  expect(getScrollOffsetForDay(layout, 0, 20)).toBe(20);
+});
+
+test('a day below the viewport is scrolled to the margin above its bottom', () => {
+  expect(getScrollOffsetForDay(layout, 3, 0)).toBe(180);
+});
+
+test('a day above the viewport is scrolled to its top', () => {
+  expect(getScrollOffsetForDay(layout, 0, 300)).toBe(150);
+});
+
+test('a day taller than the viewport is aligned with its top', () => {
+  expect(getScrollOffsetForDay({ ...layout, viewportHeight: 150 }, 1, 0)).toBe(200);
 });

@@ -10,6 +10,8 @@ export interface WeekLayout {
 
 const EDGE_HEIGHT = 64;
 const MAX_SCROLL_POINTS_PER_MS = 0.6;
+/** The space kept below a day that is scrolled into view, so that a toast does not cover it. */
+const SCROLL_MARGIN = 80;
 
 /** The index of the day at `pointerY`, a window coordinate, or -1 if no day is there. */
 export function findDayIndex(layout: WeekLayout, pointerY: number, scrollOffset: number): number {
@@ -21,6 +23,23 @@ export function findDayIndex(layout: WeekLayout, pointerY: number, scrollOffset:
     dayTop += dayHeight;
   }
   return -1;
+}
+
+/**
+ * The offset nearest to `scrollOffset` at which the day at `dayIndex` is visible. A day taller than
+ * the viewport is aligned with its top.
+ */
+export function getScrollOffsetForDay(
+  layout: WeekLayout,
+  dayIndex: number,
+  scrollOffset: number,
+): number {
+  const { headerHeight, dayHeights, viewportHeight } = layout;
+  const dayTop = dayHeights.slice(0, dayIndex).reduce((top, height) => top + height, headerHeight);
+  const dayBottom = dayTop + (dayHeights[dayIndex] ?? 0);
+
+  const minOffset = dayBottom + SCROLL_MARGIN - viewportHeight;
+  return Math.min(Math.max(scrollOffset, minOffset), dayTop);
 }
 
 /** In points per millisecond: negative near the viewport's top edge, positive near its bottom. */

@@ -1,10 +1,13 @@
-import { findLengthViolation } from '@creator-planner/core/drafts/postLength';
-import { PLATFORM_NAMES } from '@creator-planner/core/platforms';
-import type { DraftContent } from '@creator-planner/core/records/draft';
-import { formatCount } from '@creator-planner/core/text/numberText';
+import { isDraftBlank } from '../drafts/draftContent.ts';
+import { findLengthViolation } from '../drafts/postLength.ts';
+import { PLATFORM_NAMES } from '../platforms.ts';
+import type { DraftContent } from '../records/draft.ts';
+import { formatCount } from '../text/numberText.ts';
 
 /** Returns why the draft cannot be scheduled, or null if it can. */
 export function describeScheduleBlocker(draft: DraftContent): string | null {
+  if (isDraftBlank(draft)) return 'This draft is empty. Write something first.';
+
   const violation = findLengthViolation(draft);
   if (!violation) return null;
 

@@ -43,7 +43,7 @@ test('editor sheets', async ({ app, captureState }) => {
   await captureState('editor-tips');
 
   await app.pressButton('Say “link in bio”');
-  await app.findText('Fixed').waitFor();
+  await app.findText('Fixed in your draft').waitFor();
   await captureState('editor-tip-fixed');
 
   await app.pressButton('Insert from Library');

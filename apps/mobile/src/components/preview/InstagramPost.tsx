@@ -12,6 +12,7 @@ import { Icon } from '../../ui/Icon.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useColors } from '../../ui/theme.ts';
 import { spacing } from '../../ui/tokens.ts';
+import { useIsCompactLayout } from '../../ui/useIsCompactLayout.ts';
 import { PageDots } from '../slides/PageDots.tsx';
 import { useSlideDeck } from '../slides/slideDeck.ts';
 import { SlidePager } from '../slides/SlidePager.tsx';
@@ -24,12 +25,15 @@ import { MediaPlaceholder } from './MediaPlaceholder.tsx';
 // A 4:5 slide at the full width would push the caption below the screen, so the card narrows.
 const SLIDE_WIDTH_PER_WINDOW_HEIGHT = 0.36;
 const MIN_SLIDE_WIDTH = 286;
+// A square placeholder would also push the caption below the screen.
+const PLACEHOLDER_ASPECT_RATIOS = { regular: 4 / 3, compact: 1.91 };
 
 export function InstagramPost({ draft, width }: FeedPostProps): ReactNode {
   const colors = useColors();
   const deck = useSlideDeck(draft);
   const [slideIndex, setSlideIndex] = useState(0);
   const { height } = useWindowDimensions();
+  const aspectRatio = PLACEHOLDER_ASPECT_RATIOS[useIsCompactLayout() ? 'compact' : 'regular'];
 
   const isCarousel = draft.slides.length > 0;
   const isReel = draft.script.length > 0;
@@ -52,7 +56,7 @@ export function InstagramPost({ draft, width }: FeedPostProps): ReactNode {
         <MediaPlaceholder
           icon={isReel ? Clapperboard : Camera}
           label={isReel ? 'Your Reel' : 'Your photo'}
-          minHeight={width}
+          minHeight={width / aspectRatio}
           color={colors.instagram}
           backgroundColor={colors.instagramBackground}
         />

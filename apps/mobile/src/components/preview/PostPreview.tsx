@@ -27,11 +27,14 @@ export function PostPreview({ draft }: { draft: DraftContent }): ReactNode {
   return (
     <View onLayout={onLayout} style={styles.preview}>
       <FeedPost draft={draft} width={width - 2 * CARD_BORDER_WIDTH} />
-      <HookVisibilityNote draft={draft} />
+      <View style={styles.note}>
+        <HookVisibilityNote draft={draft} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   preview: { gap: spacing.md },
+  note: { alignSelf: 'center', maxWidth: '100%' },
 });

@@ -10,6 +10,7 @@ import { DARK_COLORS } from '../../ui/colors.ts';
 import { Icon } from '../../ui/Icon.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { radii, spacing } from '../../ui/tokens.ts';
+import { useIsCompactLayout } from '../../ui/useIsCompactLayout.ts';
 import { PageDots } from '../slides/PageDots.tsx';
 import { useSlideDeck } from '../slides/slideDeck.ts';
 import { SlidePager } from '../slides/SlidePager.tsx';
@@ -38,13 +39,18 @@ function ActionRail(): ReactNode {
 export function TikTokPost({ draft, width }: FeedPostProps): ReactNode {
   const deck = useSlideDeck(draft);
   const [slideIndex, setSlideIndex] = useState(0);
+  const isCompact = useIsCompactLayout();
+
+  const isCarousel = draft.slides.length > 0;
+  // On a small phone the video placeholder is square, which keeps the caption on the screen.
+  const aspectRatio = isCompact && !isCarousel ? 1 : deck.format.width / deck.format.height;
   const frameWidth = Math.min(width, MAX_FRAME_WIDTH);
-  const minHeight = (frameWidth * deck.format.height) / deck.format.width;
+  const minHeight = frameWidth / aspectRatio;
 
   return (
     <View style={[styles.frame, { width: frameWidth, minHeight }]}>
       <View style={StyleSheet.absoluteFill}>
-        {draft.slides.length > 0 ? (
+        {isCarousel ? (
           <SlidePager deck={deck} slideWidth={frameWidth} onIndexChange={setSlideIndex} />
         ) : (
           <MediaPlaceholder

@@ -16,7 +16,7 @@ const TAPPABLE_KINDS: Record<Platform, TextSegment['kind'][]> = {
 /** Spans for a parent `Text`, with the parts that `platform` makes tappable tinted. */
 export function TintedText({ text, platform }: { text: string; platform: Platform }): ReactNode {
   const colors = useColors();
-  // TikTok's caption is on a dark ground in both colour schemes. The other feeds use a link blue.
+  // TikTok's caption is on a dark background in both colour schemes. Other feeds use a link blue.
   const color = platform === 'tiktok' ? DARK_COLORS.tiktok : colors.linkedin;
 
   return splitTextSegments(text).map((segment, index) =>

@@ -15,6 +15,7 @@ import { Section } from '../../ui/SectionHeader.tsx';
 import { SheetHeader } from '../../ui/Sheet.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/tokens.ts';
+import { useIsCompactLayout } from '../../ui/useIsCompactLayout.ts';
 
 import { DayPicker } from './DayPicker.tsx';
 import { PeriodSwitcher } from './PeriodSwitcher.tsx';
@@ -35,6 +36,7 @@ export function SlotTimePicker({
   const posts = useScheduledPosts();
   const now = useNow();
   const { formatTime } = useTimeFormat();
+  const isCompact = useIsCompactLayout();
   const [isTimePickerOpen, setIsTimePickerOpen] = useState(false);
 
   const timeOptions = Array.from(new Set([...getUsualTimes(posts), time])).sort();
@@ -75,7 +77,7 @@ export function SlotTimePicker({
             role="button"
             label="Other"
             aria-expanded={isTimePickerOpen}
-            icon={Clock}
+            icon={isCompact ? undefined : Clock}
             onPress={() => setIsTimePickerOpen(!isTimePickerOpen)}
           />
         </ChipGroup>

@@ -54,13 +54,13 @@ export function PasteFields(): ReactNode {
 
   return (
     <>
+      <PastedTextField platform={platform} />
       <Section title="Platform">
         <PlatformPicker
           value={platform}
           onChange={(value) => localStore.setValue(PASTED_PLATFORM, value)}
         />
       </Section>
-      <PastedTextField platform={platform} />
     </>
   );
 }

@@ -40,21 +40,23 @@ export function ItemCard({
           <Text role="heading" variant="label" color="textSecondary" style={styles.title}>
             {capitalizeText(name)}
           </Text>
-          {index > 0 && (
-            <IconButton
-              icon={ArrowUp}
-              label={`Move ${name} up`}
-              variant="plain"
-              onPress={() => onMove(index - 1)}
-            />
-          )}
-          {index < itemCount - 1 && (
-            <IconButton
-              icon={ArrowDown}
-              label={`Move ${name} down`}
-              variant="plain"
-              onPress={() => onMove(index + 1)}
-            />
+          {itemCount > 1 && (
+            <>
+              <IconButton
+                icon={ArrowUp}
+                label={`Move ${name} up`}
+                variant="plain"
+                disabled={index === 0}
+                onPress={() => onMove(index - 1)}
+              />
+              <IconButton
+                icon={ArrowDown}
+                label={`Move ${name} down`}
+                variant="plain"
+                disabled={index === itemCount - 1}
+                onPress={() => onMove(index + 1)}
+              />
+            </>
           )}
           <IconButton icon={Trash} label={`Remove ${name}`} variant="plain" onPress={onRemove} />
         </View>

@@ -70,7 +70,8 @@ export function LiveTips({ draftId, shouldShowEmptyState }: LiveTipsProps): Reac
 
   function applyFix(kind: Tip['kind']): void {
     const fix = findCurrentFix(kind);
-    if (fix) updateDraftWithUndo(store, { draftId, changes: fix.changes, message: 'Fixed' });
+    if (fix)
+      updateDraftWithUndo(store, { draftId, changes: fix.changes, message: 'Fixed in your draft' });
   }
 
   return (
@@ -79,7 +80,7 @@ export function LiveTips({ draftId, shouldShowEmptyState }: LiveTipsProps): Reac
         <Touchable onPress={sheet.open} style={styles.line}>
           <Icon source={CircleAlert} size={16} color="warning" />
           <Text variant="label" color="warning" numberOfLines={1}>
-            {isCompact ? `${countText} to check` : `${countText}: ${firstTip.summary}`}
+            {isCompact ? countText : `${countText}: ${firstTip.summary}`}
           </Text>
         </Touchable>
       )}

@@ -25,7 +25,7 @@ function compareIdeas(left: Idea, right: Idea): number {
   );
 }
 
-function WaitingIdeas(): ReactNode {
+function PendingIdeas(): ReactNode {
   const navigation = useNavigation();
   const ideas = useRecords('ideas')
     .filter((idea) => idea.stage !== 'ready')
@@ -41,7 +41,7 @@ function WaitingIdeas(): ReactNode {
             key={idea.id}
             icon={Lightbulb}
             label={idea.title ?? idea.rawText}
-            description={idea.stage === 'structured' ? 'Structured · ready to draft' : 'Raw'}
+            description={idea.stage === 'structured' ? 'Structured · ready to draft' : 'Raw idea'}
             onPress={() => navigation.navigate('Pipeline', { stage: idea.stage })}
           />
         ))}
@@ -83,7 +83,7 @@ export function WritingSuggestions(): ReactNode {
   return (
     <>
       <TopTrends />
-      <WaitingIdeas />
+      <PendingIdeas />
     </>
   );
 }

@@ -15,6 +15,7 @@ import { TINTS } from '../../ui/colors.ts';
 import { useColors } from '../../ui/theme.ts';
 import { radii, spacing } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
+import { useIsCompactLayout } from '../../ui/useIsCompactLayout.ts';
 
 import { LengthWarning } from './LengthWarning.tsx';
 import type { SheetOpeners } from './periodViewProps.ts';
@@ -34,10 +35,12 @@ function useStatusText(post: ScheduledPost): string {
   const now = useNow();
   const timeText = useTimeFormat().formatTime(post.time);
   const reminderTimeText = useReminderTimeText(post);
+  const isCompact = useIsCompactLayout();
 
   if (post.posted) return `${timeText} · Posted`;
   if (isOverdue(post, now)) return `${timeText} · Not posted yet`;
-  return reminderTimeText ? `${timeText} · Reminder at ${reminderTimeText}` : timeText;
+  if (!reminderTimeText) return timeText;
+  return isCompact ? `${timeText} · Reminder on` : `${timeText} · Reminder at ${reminderTimeText}`;
 }
 
 interface PostCardProps {

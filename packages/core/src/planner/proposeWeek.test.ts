@@ -69,11 +69,11 @@ test('the existing posts of the week count toward the target', () => {
   expect(proposal.proposedPosts).toHaveLength(2);
 });
 
-test('a week above its target has no vacancy', () => {
+test('a week above its target has no free slot', () => {
   const posts = [buildScheduledPost(), buildScheduledPost()];
 
   expect(createProposal({ weeklyTarget: 1, posts })).toMatchObject({
-    vacancyCount: 0,
+    freeSlotCount: 0,
     proposedPosts: [],
   });
 });
@@ -111,6 +111,6 @@ test('a future week reaches the highest target at distinct times', () => {
   expect(new Set(listSlotTimes(proposal)).size).toBe(21);
 });
 
-test('vacancies are counted without drafts to fill them', () => {
-  expect(createProposal({ weeklyTarget: 3, candidates: [] }).vacancyCount).toBe(3);
+test('free slots are counted without drafts to fill them', () => {
+  expect(createProposal({ weeklyTarget: 3, candidates: [] }).freeSlotCount).toBe(3);
 });

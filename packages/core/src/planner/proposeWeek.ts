@@ -7,9 +7,9 @@ import type { SlotTime } from '../records/slot.ts';
 import { findUnfilledPlaceholder } from '../tips/rules/unfilledPlaceholder.ts';
 
 import { describeScheduleBlocker } from './describeScheduleBlocker.ts';
+import { distributeSlotTimes } from './distributeSlotTimes.ts';
 import { buildWeek } from './periods.ts';
 import type { ScheduledPost } from './scheduledPosts.ts';
-import { spreadSlotTimes } from './spreadSlotTimes.ts';
 import { getUsualTimes } from './usualTimes.ts';
 
 interface Candidate {
@@ -25,8 +25,8 @@ export interface WeekProposal {
   /** The posts that the week has already. */
   postCount: number;
   /** The posts that the target still needs, limited to the free times that the week has left. */
-  vacancyCount: number;
-  /** Earliest first. Fewer than `vacancyCount` if there are too few drafts. */
+  freeSlotCount: number;
+  /** Earliest first. Fewer than `freeSlotCount` if there are too few drafts. */
   proposedPosts: ProposedPost[];
 }
 
@@ -55,19 +55,19 @@ function canPropose(draft: Draft): boolean {
   return !draft.isConflictCopy && isDraftComplete(draft) && !describeScheduleBlocker(draft);
 }
 
-function selectBestCandidates({ candidates, posts }: ProposalInputs, count: number): Candidate[] {
+function selectTopCandidates({ candidates, posts }: ProposalInputs, count: number): Candidate[] {
   const scheduledIds = new Set(posts.map((post) => post.draft.id));
   const rankedCandidates = candidates
     .filter(({ draft }) => !scheduledIds.has(draft.id))
     .sort((left, right) => getRankingScore(right) - getRankingScore(left));
 
   // `canPropose` reads a draft's whole text, so it runs only until `count` drafts are found.
-  const bestCandidates: Candidate[] = [];
+  const topCandidates: Candidate[] = [];
   for (const candidate of rankedCandidates) {
-    if (bestCandidates.length === count) break;
-    if (canPropose(candidate.draft)) bestCandidates.push(candidate);
+    if (topCandidates.length === count) break;
+    if (canPropose(candidate.draft)) topCandidates.push(candidate);
   }
-  return bestCandidates;
+  return topCandidates;
 }
 
 /** Assigns the best-scoring unscheduled drafts to the creator's usual times, up to the target. */
@@ -77,13 +77,13 @@ export function proposeWeek(inputs: ProposalInputs): WeekProposal {
   const usualTimes = getUsualTimes(posts);
 
   const missingCount = weeklyTarget - week.postCount;
-  const vacancyCount = spreadSlotTimes(week, { count: missingCount, usualTimes, now }).length;
-  const candidates = selectBestCandidates(inputs, vacancyCount);
-  const slotTimes = spreadSlotTimes(week, { count: candidates.length, usualTimes, now });
+  const freeSlotCount = distributeSlotTimes(week, { count: missingCount, usualTimes, now }).length;
+  const candidates = selectTopCandidates(inputs, freeSlotCount);
+  const slotTimes = distributeSlotTimes(week, { count: candidates.length, usualTimes, now });
 
   const proposedPosts = candidates.flatMap(({ draft, lastAudit }, index) => {
     const slotTime = slotTimes[index];
     return slotTime ? [{ draft, lastAudit, slotTime }] : [];
   });
-  return { postCount: week.postCount, vacancyCount, proposedPosts };
+  return { postCount: week.postCount, freeSlotCount, proposedPosts };
 }

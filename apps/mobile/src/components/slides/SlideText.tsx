@@ -24,7 +24,7 @@ function getFontStyle({ fontSize, lineHeight }: FontMetrics, scale: number): Tex
   return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
 }
 
-/** A slide's heading and text, or a notice in their place if they fit at no legible size. */
+/** A slide's heading and text, or a notice if they fit at no legible size. */
 export function SlideText(props: SlideTextProps): ReactNode {
   const { deck, slide, index, palette, scale } = props;
   const area = getTextArea(deck, index);

@@ -1,3 +1,4 @@
+import { REMINDER_LEAD_MINUTES } from '@creator-planner/core/planner/slotTime';
 import { PROFILE_ID } from '@creator-planner/core/records/profile';
 
 import { useServices } from '../../services/ServicesContext.ts';
@@ -22,7 +23,7 @@ export function useEnableReminders(): () => Promise<boolean> {
     store.updateRecord('profile', PROFILE_ID, { remindersOn: true });
 
     if (await notifications.canScheduleExactly()) {
-      showToast({ message: 'We’ll remind you 30 minutes before each post.' });
+      showToast({ message: `We’ll remind you ${REMINDER_LEAD_MINUTES} minutes before each post.` });
     } else {
       showToast({
         message: 'Allow alarms so that reminders arrive on time.',

@@ -14,9 +14,10 @@ import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { useSheet } from '../../ui/useSheet.ts';
 
 import { AuditFooter } from './AuditFooter.tsx';
-import { AuditHistorySheet, EarlierAuditBanner } from './AuditHistory.tsx';
+import { AuditHistorySheet } from './AuditHistorySheet.tsx';
 import { AuditProgress } from './AuditProgress.tsx';
 import { AuditReport } from './AuditReport.tsx';
+import { EarlierAuditBanner } from './EarlierAuditBanner.tsx';
 import { useAuditRun } from './useAuditRun.ts';
 
 function PostAudit({ draft, onEditDraft }: { draft: Draft; onEditDraft: () => void }): ReactNode {

@@ -45,7 +45,7 @@ const useStyles = createStyles((colors) => ({
     gap: spacing.md,
     marginHorizontal: -spacing.lg,
   },
-  // The outline separates a dark cover from the dark ground.
+  // The outline separates a dark cover from the dark background.
   slide: {
     marginVertical: 1,
     overflow: 'hidden',

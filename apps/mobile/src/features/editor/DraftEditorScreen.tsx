@@ -10,15 +10,17 @@ import { Screen } from '../../ui/Screen.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { spacing } from '../../ui/tokens.ts';
 
-import { ConflictBanner, ScheduleBanner } from './DraftBanners.tsx';
+import { ConflictBanner } from './ConflictBanner.tsx';
 import { EditorFooter } from './EditorFooter.tsx';
 import { EditorHeader } from './EditorHeader.tsx';
 import { PlatformChip } from './PlatformChip.tsx';
 import { PostFields } from './PostFields.tsx';
+import { ScheduleBanner } from './ScheduleBanner.tsx';
 import { ScriptSummary } from './ScriptSummary.tsx';
 import { SlideStrip } from './SlideStrip.tsx';
 import { useDraftValue } from './useDraftValue.ts';
-import { useOpenDraft } from './useOpenDraft.ts';
+import { useOpenDraftTracking } from './useOpenDraftTracking.ts';
+import { useUnusedDraftCleanup } from './useUnusedDraftCleanup.ts';
 
 const MODES = [
   { value: 'write', label: 'Write' },
@@ -33,7 +35,8 @@ function DraftPreview({ draftId }: { draftId: string }): ReactNode {
 /** Each child subscribes to the part of the draft that it displays, so typing stays local. */
 function DraftEditor({ draftId, platform }: { draftId: string; platform: Platform }): ReactNode {
   const [mode, setMode] = useState<'write' | 'preview'>('write');
-  useOpenDraft(draftId);
+  useOpenDraftTracking(draftId);
+  useUnusedDraftCleanup(draftId);
 
   return (
     <Screen footer={<EditorFooter draftId={draftId} platform={platform} />}>

@@ -16,7 +16,8 @@ import { TextInput, type TextInputHandle, type TextInputProps } from '../../ui/T
 import { sizes, spacing } from '../../ui/tokens.ts';
 import { useAnnouncement } from '../../ui/useAnnouncement.ts';
 
-import { useDraftValue, useUpdateDraft } from './useDraftValue.ts';
+import { useDraftValue } from './useDraftValue.ts';
+import { useUpdateDraft } from './useUpdateDraft.ts';
 
 export interface DraftInputProps extends Omit<TextInputProps, 'value' | 'onChangeText'> {
   draftId: string;

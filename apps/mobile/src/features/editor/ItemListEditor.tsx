@@ -17,8 +17,9 @@ import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { ItemCard } from './ItemCard.tsx';
 import { appendBlankItem, isListBlank, type ItemList } from './itemLists.ts';
 import { SaveState } from './SaveState.tsx';
-import { useDraftValue, useUpdateDraft } from './useDraftValue.ts';
+import { useDraftValue } from './useDraftValue.ts';
 import { useItemList } from './useItemList.ts';
+import { useUpdateDraft } from './useUpdateDraft.ts';
 
 export interface ItemFieldsProps {
   draftId: string;

@@ -1,3 +1,4 @@
+import { getSectionLabel } from '@creator-planner/core/script/getSectionLabel';
 import { formatDuration, getScriptSeconds } from '@creator-planner/core/script/scriptDuration';
 import { getSectionStartOffsets } from '@creator-planner/core/script/scriptTiming';
 import { formatCount } from '@creator-planner/core/text/numberText';
@@ -14,7 +15,8 @@ import { spacing } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 
 import { appendBlankItem, SECTION_LIST } from './itemLists.ts';
-import { useDraftValue, useUpdateDraft } from './useDraftValue.ts';
+import { useDraftValue } from './useDraftValue.ts';
+import { useUpdateDraft } from './useUpdateDraft.ts';
 
 const MAX_VISIBLE_SECTION_COUNT = 5;
 
@@ -47,17 +49,17 @@ export function ScriptSummary({ draftId }: { draftId: string }): ReactNode {
   return (
     <Section title={`Script · ${formatDuration(totalSeconds)}`} accessory={teleprompterAction}>
       <RowGroup>
-        {script.slice(0, MAX_VISIBLE_SECTION_COUNT).map(({ label, text }, index) => (
+        {script.slice(0, MAX_VISIBLE_SECTION_COUNT).map((section, index) => (
           <Touchable key={index} onPress={() => openScript(index)} style={styles.row}>
             <View style={styles.offset}>
               <Badge label={formatDuration(startOffsets[index] ?? 0)} />
             </View>
             <View style={styles.texts}>
               <Text variant="bodyStrong" numberOfLines={1}>
-                {label.trim() || `Section ${index + 1}`}
+                {getSectionLabel(section, index)}
               </Text>
               <Text variant="caption" color="textSecondary" numberOfLines={1}>
-                {text.trim() || 'Nothing to say yet'}
+                {section.text.trim() || 'Nothing to say yet'}
               </Text>
             </View>
           </Touchable>

@@ -11,7 +11,8 @@ import { createStyles } from '../../ui/theme.ts';
 import { showToast } from '../../ui/toast.ts';
 import { radii, sizes, spacing } from '../../ui/tokens.ts';
 
-import { useDraftValue, useUpdateDraft } from './useDraftValue.ts';
+import { useDraftValue } from './useDraftValue.ts';
+import { useUpdateDraft } from './useUpdateDraft.ts';
 
 const INPUT_WIDTH = 60;
 const INVALID_SECONDS_MESSAGE = `Enter whole seconds, up to ${formatNumber(MAX_SECTION_SECONDS)}.`;

@@ -13,7 +13,8 @@ import { fonts, radii, sizes, spacing } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 
 import { appendBlankItem, SLIDE_LIST } from './itemLists.ts';
-import { useDraftValue, useUpdateDraft } from './useDraftValue.ts';
+import { useDraftValue } from './useDraftValue.ts';
+import { useUpdateDraft } from './useUpdateDraft.ts';
 
 const TILE_WIDTH = 100;
 

@@ -29,7 +29,7 @@ function AdjustTimeForm({
 }: AdjustTimeSheetProps & { post: ProposedPost }): ReactNode {
   const { formatSlotTime } = useTimeFormat();
   const [slotTime, setSlotTime] = useState(post.slotTime);
-  const hasPassed = isInPast(slotTime, useNow());
+  const isPastTime = isInPast(slotTime, useNow());
 
   function confirmTime(): void {
     onConfirm(post.draft.id, slotTime);
@@ -39,14 +39,14 @@ function AdjustTimeForm({
   return (
     <>
       <SlotTimePicker title="Change time" value={slotTime} onChange={setSlotTime} />
-      {hasPassed ? (
+      {isPastTime ? (
         <Note icon={CircleAlert} color="danger" text="This time has passed. Pick a later one." />
       ) : (
         <SlotTimeNote slotTime={slotTime} />
       )}
       <Button
         label={`Use ${formatSlotTime(slotTime)}`}
-        disabled={hasPassed}
+        disabled={isPastTime}
         onPress={confirmTime}
         style={styles.confirmButton}
       />

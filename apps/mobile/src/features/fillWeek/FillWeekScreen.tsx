@@ -25,7 +25,7 @@ import { WritingSuggestions } from './WritingSuggestions.tsx';
 export function FillWeekScreen({ route, navigation }: ScreenProps<'FillWeek'>): ReactNode {
   const { weekStart } = route.params;
   const { weeklyTarget } = useProfile();
-  const { postCount, vacancyCount, items, adjustItem } = useWeekProposal(weekStart);
+  const { postCount, freeSlotCount, items, adjustItem } = useWeekProposal(weekStart);
   const timeSheet = useSheet<ProposalItem>();
 
   function openPostBuilder(): void {
@@ -36,7 +36,7 @@ export function FillWeekScreen({ route, navigation }: ScreenProps<'FillWeek'>): 
     <ScreenHeader title="Fill my week" subtitle={formatWeekRange(weekStart, 'LLLL')} />
   );
 
-  if (vacancyCount === 0) {
+  if (freeSlotCount === 0) {
     return (
       <Screen>
         {header}
@@ -58,7 +58,7 @@ export function FillWeekScreen({ route, navigation }: ScreenProps<'FillWeek'>): 
       <Screen footer={<Button label="Write a new post" onPress={openPostBuilder} />}>
         {header}
         <OfflineBanner />
-        <PageTitle title={`${formatCount(vacancyCount, 'post')} to write`}>
+        <PageTitle title={`${formatCount(freeSlotCount, 'post')} to write`}>
           No draft is ready to schedule yet. Write one, and we’ll find it a day.
         </PageTitle>
         <WritingSuggestions />
@@ -66,7 +66,7 @@ export function FillWeekScreen({ route, navigation }: ScreenProps<'FillWeek'>): 
     );
   }
 
-  const shortageCount = vacancyCount - items.length;
+  const missingDraftCount = freeSlotCount - items.length;
   const footer = (
     <ProposalFooter
       posts={items.filter((item) => item.isIncluded)}
@@ -95,10 +95,10 @@ export function FillWeekScreen({ route, navigation }: ScreenProps<'FillWeek'>): 
         />
       ))}
       <ReminderOffer />
-      {shortageCount > 0 && (
+      {missingDraftCount > 0 && (
         <>
           <AddButton
-            label={`Write ${shortageCount} more to fill the week`}
+            label={`Write ${missingDraftCount} more to fill the week`}
             onPress={openPostBuilder}
           />
           <WritingSuggestions />

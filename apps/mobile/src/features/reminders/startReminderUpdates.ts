@@ -16,7 +16,7 @@ export function startReminderUpdates(services: Services, account: Account): () =
   let profile = store.getRecord('profile', PROFILE_ID);
   let debounceTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function reconcileNow(): void {
+  function reconcileReminders(): void {
     clearTimeout(debounceTimer);
     slots = store.listRecords('slots');
     profile = store.getRecord('profile', PROFILE_ID);
@@ -29,19 +29,19 @@ export function startReminderUpdates(services: Services, account: Account): () =
       store.listRecords('slots') !== slots ||
       store.getRecord('profile', PROFILE_ID) !== profile
     ) {
-      reconcileNow();
+      reconcileReminders();
     } else if (profile?.remindersOn) {
       clearTimeout(debounceTimer);
-      debounceTimer = setTimeout(reconcileNow, DEBOUNCE_MS);
+      debounceTimer = setTimeout(reconcileReminders, DEBOUNCE_MS);
     }
   });
 
   // Timers stop in the background, and permissions and the clock format can change there.
   const appStateSubscription = AppState.addEventListener('change', (state) => {
-    if (state !== 'inactive') reconcileNow();
+    if (state !== 'inactive') reconcileReminders();
   });
 
-  reconcileNow();
+  reconcileReminders();
 
   return () => {
     reconciler.stop();

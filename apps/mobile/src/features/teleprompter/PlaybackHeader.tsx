@@ -11,8 +11,8 @@ import { IconButton, type IconButtonProps } from '../../ui/IconButton.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { radii, spacing } from '../../ui/tokens.ts';
 
-import { useMirroredValue } from './useMirroredValue.ts';
 import type { Playback } from './usePlayback.ts';
+import { useSharedValueState } from './useSharedValueState.ts';
 
 interface PlaybackHeaderProps {
   playback: Playback;
@@ -29,7 +29,7 @@ export function PlaybackHeader({ playback, totalSeconds, speed }: PlaybackHeader
   const navigation = useNavigation();
   const { positionSeconds, restartScript } = playback;
   const durationSeconds = Math.round(totalSeconds / speed);
-  const elapsedSeconds = useMirroredValue(
+  const elapsedSeconds = useSharedValueState(
     useDerivedValue(() => Math.floor((positionSeconds.get() * durationSeconds) / totalSeconds)),
   );
   const progressStyle = useAnimatedStyle(() => ({

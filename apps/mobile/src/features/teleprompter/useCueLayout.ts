@@ -8,7 +8,7 @@ import {
   useSharedValue,
 } from 'react-native-reanimated';
 
-import { useMirroredValue } from './useMirroredValue.ts';
+import { useSharedValueState } from './useSharedValueState.ts';
 
 interface CueLayout {
   currentIndex: number;
@@ -48,7 +48,7 @@ export function useCueLayout(
     interpolate(positionSeconds.get(), cueTimes, cueOffsets.get()),
   );
 
-  const currentIndex = useMirroredValue(
+  const currentIndex = useSharedValueState(
     useDerivedValue(() => {
       const seconds = positionSeconds.get();
       const nextIndex = cueTimes.findIndex((time) => time > seconds);

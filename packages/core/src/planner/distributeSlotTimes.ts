@@ -34,7 +34,7 @@ function selectDay(days: DayCapacity[]): DayCapacity | undefined {
 }
 
 /** Up to `count` free, future `usualTimes` spread over `week`, earliest first. */
-export function spreadSlotTimes(
+export function distributeSlotTimes(
   week: PlannerPeriod,
   { count, usualTimes, now }: { count: number; usualTimes: string[]; now: DateTime },
 ): SlotTime[] {

@@ -2,12 +2,10 @@ import type { Audit } from '@creator-planner/core/records/audit';
 import { capitalizeText } from '@creator-planner/core/text/capitalizeText';
 import { formatCount } from '@creator-planner/core/text/numberText';
 import { formatAge } from '@creator-planner/core/time/dateText';
-import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 
 import { ScoreBadge } from '../../components/drafts/ScoreBadge.tsx';
 import { useNow } from '../../data/useNow.ts';
-import { Banner } from '../../ui/Banner.tsx';
 import { CheckCircle } from '../../ui/CheckCircle.tsx';
 import { ListRow, RowGroup } from '../../ui/ListRow.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
@@ -54,24 +52,5 @@ export function AuditHistorySheet({
         })}
       </RowGroup>
     </Sheet>
-  );
-}
-
-interface EarlierAuditBannerProps {
-  audit: Audit;
-  onShowLatest: () => void;
-}
-
-export function EarlierAuditBanner({ audit, onShowLatest }: EarlierAuditBannerProps): ReactNode {
-  const now = useNow();
-
-  return (
-    <Banner
-      icon={Clock}
-      tint="neutral"
-      title="Earlier audit"
-      message={formatAge(audit.createdAt, now)}
-      action={{ label: 'Show latest', onPress: onShowLatest }}
-    />
   );
 }

@@ -10,13 +10,14 @@ import { NativeTimePicker } from './src/adapters/NativeTimePicker.tsx';
 import { createNetwork } from './src/adapters/network.ts';
 import { createNotifications } from './src/adapters/notifications.ts';
 import { sharing } from './src/adapters/sharing.ts';
-import { secureStore, storage } from './src/adapters/storage.ts';
+import { createStorageFactory, secureStore } from './src/adapters/storage.ts';
 import { App } from './src/App.tsx';
 import type { Services } from './src/services/services.ts';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL is not set');
 
+const storage = createStorageFactory();
 const services: Services = {
   apiUrl: apiUrl.replace(/\/$/, ''),
   network: createNetwork(),

@@ -42,7 +42,11 @@ export function createBrowserServices({ apiUrl, clockOffsetMs }: BrowserOptions)
     sharing: browserSharing,
     // A desktop browser has no haptics, splash screen or screen timeout.
     haptics: { playFeedback: () => undefined },
-    display: { hideSplashScreen: () => undefined, keepAwake: () => () => undefined },
+    display: {
+      hideSplashScreen: () => undefined,
+      isScreenReaderEnabled: async () => false,
+      keepAwake: () => () => undefined,
+    },
     notifications: new FakeNotifications(),
     diagnostics: createDiagnostics({
       clientKey: undefined,

@@ -12,6 +12,8 @@ export const browserSharing: Sharing = {
   copyText: (text) => navigator.clipboard.writeText(text),
   shareText: async (text) => alert(`A phone opens its share sheet with this text:\n\n${text}`),
   shareFile: downloadFile,
+  // A download belongs to the user, and a page cannot delete it.
+  deleteSharedFiles: () => Promise.resolve(),
   openUrl: async (url) => void open(url, '_blank', 'noopener'),
   openSystemSettings: async () => alert('A phone opens its settings for this app.'),
 };

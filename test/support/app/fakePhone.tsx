@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 
 import { Duration } from 'luxon';
 import { TextInput } from 'react-native';
@@ -35,6 +36,8 @@ export function createFakePhone(apiUrl) {
     /** Each request as "METHOD /path". */
     requests: [],
     isServerReachable: true,
+    /** While true, a request gets no response until it is aborted. */
+    isNetworkStalled: false,
     timeZone: 'Europe/Lisbon',
     uses24HourClock: true,
 
@@ -60,6 +63,7 @@ export function createFakePhone(apiUrl) {
       async fetch(url, init) {
         if (!isConnected || !phone.isServerReachable) throw new TypeError('Network request failed');
         phone.requests.push(`${init.method} ${new URL(url).pathname}`);
+        if (phone.isNetworkStalled && !init.signal.aborted) await once(init.signal, 'abort');
         return fetch(url, init);
       },
     },
@@ -80,11 +84,16 @@ export function createFakePhone(apiUrl) {
       copyText: jest.fn().mockResolvedValue(),
       shareText: jest.fn().mockResolvedValue(),
       shareFile: jest.fn().mockResolvedValue(),
+      deleteSharedFiles: jest.fn().mockResolvedValue(),
       openUrl: jest.fn().mockResolvedValue(),
       openSystemSettings: jest.fn().mockResolvedValue(),
     },
     haptics: { playFeedback: jest.fn() },
-    display: { hideSplashScreen: jest.fn(), keepAwake: jest.fn(() => jest.fn()) },
+    display: {
+      hideSplashScreen: jest.fn(),
+      isScreenReaderEnabled: jest.fn().mockResolvedValue(false),
+      keepAwake: jest.fn(() => jest.fn()),
+    },
     notifications: new FakeNotifications(),
     diagnostics: {
       configure: jest.fn(),

@@ -27,6 +27,13 @@ export async function signInWithCode(email) {
   await enterText('Six-digit code', await server.getLatestCode(email));
 }
 
+/** Call on the Profile tab. */
+export async function signOut() {
+  await pressButton('Sign out');
+  await pressButton('Sign out of this phone');
+  await screen.findByText('Send me a code');
+}
+
 /** Waits until `query` returns exactly `expectedRows` from PostgreSQL. */
 export function waitForRows(query, expectedRows) {
   return waitFor(async () => expect(await server.queryDatabase(query)).toEqual(expectedRows));

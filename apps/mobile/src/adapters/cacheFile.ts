@@ -1,9 +1,18 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
-/** Writes a file to the cache directory, which the system empties when it needs the space. */
+function getOutputDirectory(): Directory {
+  return new Directory(Paths.cache, 'exports');
+}
+
+/** Writes a file for another app to read. The system empties the cache when it needs the space. */
 export async function writeCacheFile(name: string, content: string | Uint8Array): Promise<File> {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = new File(getOutputDirectory(), name);
+  file.create({ overwrite: true, intermediates: true });
   await file.write(content);
   return file;
+}
+
+export async function deleteCacheFiles(): Promise<void> {
+  const outputDirectory = getOutputDirectory();
+  if (outputDirectory.exists) outputDirectory.delete();
 }

@@ -1,5 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as SplashScreen from 'expo-splash-screen';
+import { AccessibilityInfo } from 'react-native';
 
 import type { Display } from '../services/services.ts';
 
@@ -9,6 +10,7 @@ export function createDisplay(): Display {
 
   return {
     hideSplashScreen: SplashScreen.hide,
+    isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
     keepAwake() {
       void activateKeepAwakeAsync();
       return () => void deactivateKeepAwake();

@@ -4,7 +4,7 @@ import { Linking, Share } from 'react-native';
 
 import type { Sharing } from '../services/services.ts';
 
-import { writeCacheFile } from './cacheFile.ts';
+import { deleteCacheFiles, writeCacheFile } from './cacheFile.ts';
 
 export const sharing: Sharing = {
   async copyText(text) {
@@ -17,6 +17,7 @@ export const sharing: Sharing = {
     const file = await writeCacheFile(name, content);
     await shareAsync(file.uri, { mimeType });
   },
+  deleteSharedFiles: deleteCacheFiles,
   openUrl: (url) => Linking.openURL(url),
   openSystemSettings: () => Linking.openSettings(),
 };

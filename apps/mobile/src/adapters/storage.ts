@@ -1,18 +1,32 @@
 import * as ExpoSecureStore from 'expo-secure-store';
-import { createMMKV, deleteMMKV } from 'react-native-mmkv';
+import { createMMKV, deleteMMKV, type MMKV } from 'react-native-mmkv';
 
 import type { SecureStore, StorageFactory } from '../services/services.ts';
 
-export const storage: StorageFactory = {
-  openStorage: (id, encryptionKey) =>
-    createMMKV({
-      id,
-      ...(encryptionKey && { encryptionKey, encryptionType: 'AES-256' }),
-      // By default one checksum error discards the whole file, including unsynced edits.
-      recoveryStrategy: 'recover-on-error',
-    }),
-  deleteStorage: (id) => void deleteMMKV(id),
-};
+export function createStorageFactory(): StorageFactory {
+  const openInstances = new Map<string, MMKV>();
+
+  return {
+    openStorage(id, encryptionKey) {
+      const instance =
+        openInstances.get(id) ??
+        createMMKV({
+          id,
+          ...(encryptionKey && { encryptionKey, encryptionType: 'AES-256' }),
+          // By default one checksum error discards the whole file, including unsynced edits.
+          recoveryStrategy: 'recover-on-error',
+        });
+      openInstances.set(id, instance);
+      return instance;
+    },
+    deleteStorage(id) {
+      // `deleteMMKV` frees an open instance, which the library's foreground listener then uses.
+      const instance = openInstances.get(id);
+      if (instance) instance.clearAll();
+      else deleteMMKV(id);
+    },
+  };
+}
 
 // A key that moved to another phone would open a copy of the cache, including its device id. The
 // server would then treat two phones as one, and not detect their conflicts.

@@ -41,6 +41,8 @@ export interface Sharing {
   copyText(text: string): Promise<void>;
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the unencrypted copies that `shareFile` has left on the device. */
+  deleteSharedFiles(): Promise<void>;
   /** Rejects if no installed app handles `url`. */
   openUrl(url: string): Promise<void>;
   openSystemSettings(): Promise<void>;
@@ -52,6 +54,7 @@ export interface Haptics {
 
 export interface Display {
   hideSplashScreen(): void;
+  isScreenReaderEnabled(): Promise<boolean>;
   /** Keeps the screen on until the returned function is called. */
   keepAwake(): () => void;
 }

@@ -10,26 +10,49 @@ export interface AccountStorage extends KeyValueStorage {
   close(): void;
 }
 
-function getStorageId(userId: string): string {
-  return `account-${userId}`;
+/** Unencrypted. It holds only the ids that select an account's encrypted storage. */
+export function openDeviceStorage({ storage }: Services): KeyValueStorage {
+  return storage.openStorage('device');
 }
 
-function getOrCreateKey({ storage, secureStore, device }: Services, storageId: string): string {
-  const storedKey = secureStore.getSecret(storageId);
-  if (storedKey !== null) return storedKey;
+function getStorageIdKey(userId: string): string {
+  return `storageId/${userId}`;
+}
+
+export function deleteAccountStorage(services: Services, userId: string): void {
+  const deviceStorage = openDeviceStorage(services);
+  const storageId = deviceStorage.getString(getStorageIdKey(userId));
+  if (storageId === undefined) return;
+
+  services.storage.deleteStorage(storageId);
+  void services.secureStore.deleteSecret(storageId);
+  deviceStorage.remove(getStorageIdKey(userId));
+}
+
+/** Each key gets a new storage id, because MMKV keeps an id's first key until the process ends. */
+function createEncryptedStorage(services: Services, userId: string): KeyValueStorage {
+  const { storage, secureStore, device } = services;
+  const storageId = `account-${userId}-${device.createId()}`;
+  const encryptionKey = btoa(String.fromCharCode(...device.createRandomBytes(KEY_BYTE_COUNT)));
+
+  secureStore.setSecret(storageId, encryptionKey);
+  openDeviceStorage(services).set(getStorageIdKey(userId), storageId);
+  return storage.openStorage(storageId, encryptionKey);
+}
+
+function openEncryptedStorage(services: Services, userId: string): KeyValueStorage {
+  const storageId = openDeviceStorage(services).getString(getStorageIdKey(userId));
+  const encryptionKey = storageId && services.secureStore.getSecret(storageId);
+  if (storageId && encryptionKey) return services.storage.openStorage(storageId, encryptionKey);
 
   // A device restore can bring back the file without its key. The first pull refills the cache.
-  storage.deleteStorage(storageId);
-  const key = btoa(String.fromCharCode(...device.createRandomBytes(KEY_BYTE_COUNT)));
-  secureStore.setSecret(storageId, key);
-  return key;
+  deleteAccountStorage(services, userId);
+  return createEncryptedStorage(services, userId);
 }
 
 /** Opens the account's encrypted storage, and creates it if it is missing. */
 export function openAccountStorage(services: Services, userId: string): AccountStorage {
-  const storageId = getStorageId(userId);
-  const encryptionKey = getOrCreateKey(services, storageId);
-  let instance: KeyValueStorage | null = services.storage.openStorage(storageId, encryptionKey);
+  let instance: KeyValueStorage | null = openEncryptedStorage(services, userId);
 
   return {
     getString: (key) => instance?.getString(key),
@@ -40,9 +63,4 @@ export function openAccountStorage(services: Services, userId: string): AccountS
       instance = null;
     },
   };
-}
-
-export function deleteAccountStorage({ storage, secureStore }: Services, userId: string): void {
-  storage.deleteStorage(getStorageId(userId));
-  void secureStore.deleteSecret(getStorageId(userId));
 }

@@ -76,10 +76,7 @@ export function createSessionController(services: Services): SessionController {
     setState({ status: 'signedOut', expiredEmail: null });
     deleteStoredSession(services, currentState.account.userId);
     // Sign-out works offline: the token's only copy is deleted, and it expires on the server.
-    void Promise.allSettled([
-      currentState.account.api.revokeSession(),
-      services.notifications.clearNotifications(),
-    ]);
+    void Promise.allSettled([currentState.account.api.revokeSession()]);
   }
 
   const storedSession = readStoredSession(services);

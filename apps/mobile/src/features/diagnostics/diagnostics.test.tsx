@@ -5,6 +5,7 @@ import {
   enterText,
   openTab,
   pressButton,
+  signOut,
   pressControl,
   signInWithCode,
 } from '../../../../../test/support/app/interactions.ts';
@@ -182,7 +183,7 @@ describe('consent', () => {
 
   test.each([
     ['withdrawing consent', () => setConsent(false)],
-    ['signing out', () => pressButton('Sign out')],
+    ['signing out', signOut],
   ])('nothing is sent after %s', async (_action, endConsent) => {
     const { services } = await launchWithStatsig({ diagnosticsOn: true });
     await openTab('Profile');

@@ -9,15 +9,10 @@ import { useServices } from '../../services/ServicesContext.ts';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { useColors } from '../../ui/theme.ts';
-import { showToast, type ToastContent } from '../../ui/toast.ts';
+import { showToast } from '../../ui/toast.ts';
 import { useSheet } from '../../ui/useSheet.ts';
 
 import { deleteAccount } from './deleteAccount.ts';
-
-/** Sign-out remounts the toast host, so the toast waits for that render. */
-function showDeferredToast(content: ToastContent): void {
-  setTimeout(() => showToast(content), 0);
-}
 
 export function DeleteAccountRow(): ReactNode {
   const account = useAccount();
@@ -32,13 +27,13 @@ export function DeleteAccountRow(): ReactNode {
     setIsDeleting(true);
     try {
       await deleteAccount(services, session, account);
-      showDeferredToast({ message: 'Your account was deleted' });
+      showToast({ message: 'Your account was deleted' });
     } catch {
       setIsDeleting(false);
       if (session.state.getState().status === 'signedIn') {
         showToast({ message: 'Couldn’t delete your account. Try again.', isError: true });
       } else {
-        showDeferredToast({
+        showToast({
           message: 'You were signed out before the deletion was confirmed. Sign in to check.',
           isError: true,
         });

@@ -2,21 +2,44 @@ import { formatCount } from '@creator-planner/core/text/numberText';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 
-import { useAccount } from '../../data/account/AccountContext.ts';
 import { useSessionController } from '../../data/session/SessionContext.ts';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
+import { hideToast } from '../../ui/toast.ts';
 import { useSheet } from '../../ui/useSheet.ts';
 
+import { useSyncSummary } from './useSyncSummary.ts';
+
+function describeSignOut(unsyncedCount: number): {
+  title: string;
+  message: string;
+  confirmLabel: string;
+} {
+  if (unsyncedCount === 0) {
+    return {
+      title: 'Sign out?',
+      message:
+        'Your drafts, ideas and Library stay in your account. Results you haven’t saved and notes you haven’t added are cleared from this phone.',
+      confirmLabel: 'Sign out of this phone',
+    };
+  }
+  return {
+    title: `${formatCount(unsyncedCount, 'change hasn’t', 'changes haven’t')} synced`,
+    message:
+      'Signing out clears this phone, so anything that hasn’t synced is lost. To keep it, sync or export your data first.',
+    confirmLabel: 'Sign out anyway',
+  };
+}
+
 export function SignOutRow(): ReactNode {
-  const { table } = useAccount();
   const { signOut } = useSessionController();
-  const confirmation = useSheet<number>();
+  const { unsyncedEntries } = useSyncSummary();
+  const confirmation = useSheet();
 
   function requestSignOut(): void {
-    const unsyncedCount = table.listUnsyncedEntries().length;
-    if (unsyncedCount === 0) signOut();
-    else confirmation.open(unsyncedCount);
+    // Ending an Undo toast writes its deletion, which is then counted and pushed.
+    hideToast();
+    confirmation.open();
   }
 
   return (
@@ -24,9 +47,7 @@ export function SignOutRow(): ReactNode {
       <ListRow icon={LogOut} label="Sign out" accessory={null} onPress={requestSignOut} />
       <ConfirmSheet
         state={confirmation}
-        title={`${formatCount(confirmation.value ?? 0, 'change hasn’t', 'changes haven’t')} synced`}
-        message="Signing out clears this phone, so anything that hasn’t synced is lost. To keep it, sync or export your data first."
-        confirmLabel="Sign out anyway"
+        {...describeSignOut(unsyncedEntries.length)}
         isDestructive
         onConfirm={signOut}
       />

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, pressButton, waitForRows } from '../../../../../test/support/app/interactions.ts';
+import {
+  openTab,
+  pressButton,
+  signOut,
+  waitForRows,
+} from '../../../../../test/support/app/interactions.ts';
 import { createPhone, launchApp, setAppState } from '../../../../../test/support/app/launchApp.tsx';
 import { server } from '../../../../../test/support/app/remoteServer.ts';
 import { buildAudit, buildDraft, buildSlot } from '../../../../../test/support/builders.ts';
@@ -52,13 +57,20 @@ describe('export', () => {
 });
 
 describe('sign-out', () => {
-  test('without unsynced changes it clears the phone at once', async () => {
+  test('once confirmed, it clears the phone', async () => {
     const app = await openProfile();
 
-    await pressButton('Sign out');
+    await signOut();
 
-    await findSignInScreen();
     expect(hasCache(app)).toBe(false);
+  });
+
+  test('it deletes exported files', async () => {
+    const { services } = await openProfile();
+
+    await signOut();
+
+    expect(services.sharing.deleteSharedFiles).toHaveBeenCalled();
   });
 
   test('with a pending change it needs a confirmation', async () => {

@@ -29,7 +29,6 @@ export async function deleteAccount(
     if (!hasExpired || hasSyncedSinceFailure()) return;
 
     deleteStoredSession(services, userId);
-    void services.notifications.clearNotifications();
     session.state.setState({ status: 'signedOut', expiredEmail: null }, true);
   });
 

@@ -9,6 +9,7 @@ import { ErrorBoundary } from './features/diagnostics/ErrorBoundary.tsx';
 import { RootNavigator } from './navigation/RootNavigator.tsx';
 import type { Services } from './services/services.ts';
 import { ServicesContext } from './services/ServicesContext.ts';
+import { ToastProvider } from './ui/ToastProvider.tsx';
 import { useAppFonts } from './ui/useAppFonts.ts';
 
 export function App({ services }: { services: Services }): ReactNode {
@@ -27,11 +28,13 @@ export function App({ services }: { services: Services }): ReactNode {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <StatusBar style="auto" />
-            <ErrorBoundary diagnostics={services.diagnostics}>
-              <SessionProvider>
-                <RootNavigator />
-              </SessionProvider>
-            </ErrorBoundary>
+            <ToastProvider>
+              <ErrorBoundary diagnostics={services.diagnostics}>
+                <SessionProvider>
+                  <RootNavigator />
+                </SessionProvider>
+              </ErrorBoundary>
+            </ToastProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 
 import { expect, test as baseTest } from '@playwright/test';
 
@@ -12,6 +13,8 @@ import { BUNDLE_DIRECTORY } from './exportPreview.ts';
 // Playwright answers requests to this origin from the bundle; nothing listens on it.
 const PREVIEW_ORIGIN = 'http://preview.localhost';
 const EMAIL = 'you@example.com';
+/** The app takes two faster taps at one position for a double tap. */
+const MIN_TAP_INTERVAL_MS = 400;
 
 function serveBundle(route) {
   const { pathname } = new URL(route.request().url());
@@ -20,6 +23,8 @@ function serveBundle(route) {
 }
 
 function createAppDriver(page, server) {
+  let doubleTapInterval;
+
   const app = {
     /** Counts the presses made through this driver. */
     tapCount: 0,
@@ -38,7 +43,9 @@ function createAppDriver(page, server) {
       const sheet = page.getByRole('dialog').filter({ has: control });
       if (await sheet.isVisible()) await expect(sheet).toBeInViewport();
 
+      await doubleTapInterval;
       await control.click();
+      doubleTapInterval = setTimeout(MIN_TAP_INTERVAL_MS);
     },
 
     pressButton: (name) => app.pressControl('button', name),

@@ -20,6 +20,7 @@ async function applyVariant(page, session, { colorScheme, viewport, insets }) {
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
 }
 
 /**
@@ -36,7 +37,6 @@ export const test = baseTest.extend({
       for (const variant of VARIANTS) {
         const file = path.join(OUTPUT_DIRECTORY, variant.name, `${name}.png`);
         await applyVariant(page, session, variant);
-        await page.waitForTimeout(ANIMATION_DURATION_MS);
         await page.screenshot({ path: file });
         captures.push({ name, variant, file });
       }

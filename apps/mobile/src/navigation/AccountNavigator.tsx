@@ -31,7 +31,13 @@ import { TrendDetailScreen } from '../features/trends/TrendDetailScreen.tsx';
 import { VoiceScreen } from '../features/voice/VoiceScreen.tsx';
 import { WatchlistScreen } from '../features/watchlist/WatchlistScreen.tsx';
 
-import { MODAL_SCREEN_OPTIONS, NO_HEADER_OPTIONS, PUSHED_SCREEN_OPTIONS, Stack } from './stack.tsx';
+import {
+  EDGE_BACK_GESTURE_OPTIONS,
+  MODAL_SCREEN_OPTIONS,
+  NO_HEADER_OPTIONS,
+  PUSHED_SCREEN_OPTIONS,
+  Stack,
+} from './stack.tsx';
 import { TabNavigator } from './TabNavigator.tsx';
 
 function SetupNavigator(): ReactNode {
@@ -67,7 +73,11 @@ export function AccountNavigator(): ReactNode {
         <Stack.Screen name="Drafts" component={DraftsScreen} />
         <Stack.Screen name="PostBuilder" component={PostBuilderScreen} />
         <Stack.Screen name="AdaptDraft" component={AdaptDraftScreen} />
-        <Stack.Screen name="Pipeline" component={PipelineScreen} />
+        <Stack.Screen
+          name="Pipeline"
+          component={PipelineScreen}
+          options={EDGE_BACK_GESTURE_OPTIONS}
+        />
         <Stack.Screen name="InstagramLab" component={InstagramLabScreen} />
         <Stack.Screen name="YouTubeLab" component={YouTubeLabScreen} />
         <Stack.Screen name="DraftEditor" component={DraftEditorScreen} />

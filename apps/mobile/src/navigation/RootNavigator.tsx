@@ -7,7 +7,6 @@ import { SignInCodeScreen } from '../features/signIn/SignInCodeScreen.tsx';
 import { SignInScreen } from '../features/signIn/SignInScreen.tsx';
 import { SheetProvider } from '../ui/Sheet.tsx';
 import { useColors, useIsDarkMode } from '../ui/theme.ts';
-import { ToastHost } from '../ui/ToastHost.tsx';
 
 import { AccountNavigator } from './AccountNavigator.tsx';
 import { NO_HEADER_OPTIONS, PUSHED_SCREEN_OPTIONS, Stack } from './stack.tsx';
@@ -52,7 +51,6 @@ export function RootNavigator(): ReactNode {
       <SheetProvider>
         {session.status === 'signedIn' ? <AccountNavigator /> : <SignInNavigator />}
       </SheetProvider>
-      <ToastHost />
     </NavigationContainer>
   );
 }

@@ -22,6 +22,11 @@ function BackButton(props: IconButtonProps): ReactNode {
 
 export const NO_HEADER_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
 
+/** For a screen with drags of its own, which the full-screen back gesture of iOS would take. */
+export const EDGE_BACK_GESTURE_OPTIONS: NativeStackNavigationOptions = {
+  fullScreenGestureEnabled: false,
+};
+
 export const PUSHED_SCREEN_OPTIONS: NativeStackNavigationOptions = {
   headerShadowVisible: false,
   headerTitleAlign: 'center',
@@ -39,6 +44,7 @@ export const PUSHED_SCREEN_OPTIONS: NativeStackNavigationOptions = {
 export const MODAL_SCREEN_OPTIONS: NativeStackNavigationOptions = {
   animation: 'slide_from_bottom',
   animationDuration: 250,
+  ...EDGE_BACK_GESTURE_OPTIONS,
   headerBackVisible: false,
   headerLeft: () => <BackButton icon={X} label="Close" />,
 };

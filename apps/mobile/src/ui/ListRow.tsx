@@ -86,7 +86,8 @@ export function SwitchRow({ isOn, onChange, ...labelProps }: SwitchRowProps): Re
       <RowLabel {...labelProps} />
       <View>
         <Switch
-          aria-label={labelProps.label}
+          // `Switch` does not translate `aria-label` for the native view.
+          accessibilityLabel={labelProps.label}
           value={isOn}
           onValueChange={onChange}
           trackColor={{ true: colors.success, false: colors.borderStrong }}

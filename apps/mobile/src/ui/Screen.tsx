@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from './theme.ts';
+import { useToastClearance } from './toastClearance.ts';
 import { spacing } from './tokens.ts';
 
 interface ScreenProps {
@@ -30,6 +31,7 @@ export function Screen({
   // An open keyboard covers the bottom inset, so the footer moves down by the same amount.
   const footerInset = Math.max(insets.bottom - spacing.sm, 0);
   const footerHeight = footer ? measuredFooterHeight - footerInset : 0;
+  useToastClearance(footerHeight);
 
   return (
     <View style={[styles.screen, !hasHeader && { paddingTop: insets.top }]}>

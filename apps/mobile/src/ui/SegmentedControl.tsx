@@ -32,7 +32,11 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+            {/* Android drops the radius of a flattened view that later gets a background. */}
+            <View
+              collapsable={false}
+              style={[styles.segment, isSelected && styles.selectedSegment]}
+            >
               <Text
                 variant="control"
                 color={isSelected ? 'text' : 'textSecondary'}

@@ -7,7 +7,16 @@ import {
   useBottomSheetScrollableCreator,
 } from '@gorhom/bottom-sheet';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef } from 'react';
+import {
+  createContext,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+  use,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,7 +25,23 @@ import { createStyles } from './theme.ts';
 import { durations, radii, sizes, spacing } from './tokens.ts';
 import type { SheetState } from './useSheet.ts';
 
-export const SheetProvider = BottomSheetModalProvider;
+const SetOpenSheetCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
+
+/** Hosts the sheets, and hides `children` from screen readers while one is open. */
+export function SheetProvider({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const [openSheetCount, setOpenSheetCount] = useState(0);
+
+  return (
+    <SetOpenSheetCountContext value={setOpenSheetCount}>
+      <BottomSheetModalProvider>
+        <View aria-hidden={openSheetCount > 0} collapsable={false} style={styles.host}>
+          {children}
+        </View>
+      </BottomSheetModalProvider>
+    </SetOpenSheetCountContext>
+  );
+}
 
 interface SheetProps {
   state: SheetState;
@@ -48,6 +73,12 @@ function OpenSheet({ state, title, hasList = false, children }: SheetProps): Rea
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
+  const setOpenSheetCount = use(SetOpenSheetCountContext);
+
+  useEffect(() => {
+    setOpenSheetCount?.((count) => count + 1);
+    return () => setOpenSheetCount?.((count) => count - 1);
+  }, [setOpenSheetCount]);
 
   useEffect(() => {
     if (phase === 'closing') {
@@ -70,6 +101,10 @@ function OpenSheet({ state, title, hasList = false, children }: SheetProps): Rea
     <BottomSheetModal
       ref={modalRef}
       onDismiss={handleClosed}
+      // A drag can interrupt the closing animation and let the sheet settle open again.
+      onChange={(index) => {
+        if (index >= 0 && phase === 'closing') modalRef.current?.dismiss();
+      }}
       // Otherwise iOS exposes the whole sheet as one accessibility element.
       accessible={false}
       enableDynamicSizing={!hasList}
@@ -147,6 +182,7 @@ export function SheetList<Item>(props: FlashListProps<Item>): ReactNode {
 }
 
 const useStyles = createStyles((colors) => ({
+  host: { flex: 1 },
   background: {
     borderRadius: radii.sheet,
     backgroundColor: colors.background,
@@ -159,6 +195,7 @@ const useStyles = createStyles((colors) => ({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
   },

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from './Text.tsx';
 import { createStyles } from './theme.ts';
+import { useToastClearance } from './toastClearance.ts';
 import { spacing } from './tokens.ts';
 
 interface TabScreenProps {
@@ -15,6 +16,8 @@ interface TabScreenProps {
   isScrollable?: boolean;
   children: ReactNode;
 }
+
+const MAX_TAB_BAR_HEIGHT = 68;
 
 /** The frame of a tab: a large title above content that scrolls to the top on a tab press. */
 export function TabScreen({
@@ -28,6 +31,7 @@ export function TabScreen({
   const insets = useSafeAreaInsets();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   useScrollToTop(scrollRef);
+  useToastClearance(MAX_TAB_BAR_HEIGHT);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>

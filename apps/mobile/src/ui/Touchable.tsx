@@ -1,10 +1,17 @@
 import { type ReactNode, useState } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  type GestureResponderEvent,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { useServices } from '../services/ServicesContext.ts';
 
 import { durations } from './tokens.ts';
+import { useDoubleTapGuard } from './useDoubleTapGuard.ts';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress?: () => void;
@@ -25,8 +32,10 @@ export function Touchable({
   const { haptics } = useServices();
   const [isPressed, setIsPressed] = useState(false);
   const shouldReduceMotion = useReducedMotion();
+  const acceptPress = useDoubleTapGuard(props['aria-label']);
 
-  function handlePress(): void {
+  function handlePress(event: GestureResponderEvent): void {
+    if (!acceptPress(event)) return;
     if (SELECTION_ROLES.includes(role)) haptics.playFeedback('selection');
     onPress?.();
   }

@@ -11,15 +11,12 @@ export interface ToastContent {
   onEnd?: () => void;
 }
 
-const SHORT_DURATION_MS = 2_500;
-const LONG_DURATION_MS = 5_000;
-
 /** Shows and announces a toast, replacing the current one. */
 export function showToast(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility(content.message);
-  Toast.show({
-    type: 'message',
-    props: content,
-    visibilityTime: content.action || content.isError ? LONG_DURATION_MS : SHORT_DURATION_MS,
-  });
+  Toast.show({ props: content });
+}
+
+export function hideToast(): void {
+  Toast.hide();
 }

@@ -5,7 +5,7 @@ import {
   usesViewCount,
 } from '@creator-planner/core/trends/evidence';
 import { FRESHNESS_NAMES, getFreshness } from '@creator-planner/core/trends/freshness';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -44,7 +44,7 @@ export function TrendRow({ trend, isUnseen = false }: TrendRowProps): ReactNode 
   const isFalling = (history?.change?.amount ?? 0) < 0;
 
   function openDetail(): void {
-    navigation.navigate('TrendDetail', { trendId: trend.id });
+    navigation.dispatch(StackActions.push('TrendDetail', { trendId: trend.id }));
   }
 
   const details = (

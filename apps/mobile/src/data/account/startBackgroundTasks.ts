@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import type { Services } from '../../services/services.ts';
 import { isTrendFeedStale, refreshTrendFeed } from '../trends/trendFeed.ts';
 
+import { announceConflictCopies } from './announceConflictCopies.ts';
 import { CLOCK_TIME_MS, CONNECTION } from './localValues.ts';
 import type { Account } from './openAccount.ts';
 
@@ -36,6 +37,7 @@ export function startBackgroundTasks(services: Services, account: Account): () =
   });
 
   const unsubscribeFunctions = [
+    announceConflictCopies(account),
     table.subscribe((entries) => {
       if (entries.some((entry) => entry.status === 'pending')) scheduler.runSoon();
     }),

@@ -25,6 +25,10 @@ function isAuditOfRefusedDraft({ table }: Account, request: GenerationRequest): 
   return table.getEntry({ collection: 'drafts', id: request.inputs.draftId })?.status === 'refused';
 }
 
+function waitForAbort(signal: AbortSignal): Promise<unknown> {
+  return new Promise((resolve) => signal.addEventListener('abort', resolve));
+}
+
 /** The request path of all five tasks. It reports every failure in its result and never rejects. */
 export async function runGeneration<Task extends GenerationTask>(
   account: Account,
@@ -40,7 +44,9 @@ export async function runGeneration<Task extends GenerationTask>(
 
   try {
     // The server reads the profile, the voice samples and an audited draft from its database.
-    if (table.listUnsyncedEntries().length > 0) await syncClient.synchronize();
+    if (table.listUnsyncedEntries().length > 0) {
+      await Promise.race([syncClient.synchronize(), waitForAbort(options.signal)]);
+    }
     if (isAuditOfRefusedDraft(account, request)) return { failure: 'unsynced' };
 
     const event = await api.streamGeneration<Task>(request, options);

@@ -7,6 +7,7 @@ import {
   signInWithCode,
 } from '../../../../../test/support/app/interactions.ts';
 import { createPhone, startApp } from '../../../../../test/support/app/launchApp.tsx';
+import { isSwitchOn } from '../../../../../test/support/app/switches.ts';
 
 beforeEach(async () => {
   await startApp(createPhone());
@@ -60,5 +61,5 @@ test('the last step says that text goes to the AI provider', async () => {
 test('diagnostics start off', async () => {
   await openLastStep();
 
-  expect(screen.getByRole('switch', { name: 'Anonymous diagnostics' })).not.toBeChecked();
+  expect(isSwitchOn('Anonymous diagnostics')).toBe(false);
 });

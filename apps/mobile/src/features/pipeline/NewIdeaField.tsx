@@ -13,7 +13,7 @@ import { TextInput } from '../../ui/TextInput.tsx';
 import { createStyles } from '../../ui/theme.ts';
 import { sizes, spacing } from '../../ui/tokens.ts';
 
-const NEW_IDEA_TEXT: LocalValue<string> = { key: 'newIdeaText', defaultValue: '' };
+export const NEW_IDEA_TEXT: LocalValue<string> = { key: 'newIdeaText', defaultValue: '' };
 const MIN_COUNTED_LENGTH = 0.9 * IDEA_LENGTH.max;
 
 export function NewIdeaField({ onAdded }: { onAdded: () => void }): ReactNode {

@@ -4,6 +4,7 @@ import { capitalizeText } from '@creator-planner/core/text/capitalizeText';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { GenerationBlockerNotice } from '../../components/generation/GenerationNotice.tsx';
+import { useAccount } from '../../data/account/AccountContext.ts';
 import { useDraftSummaries } from '../../data/drafts/useDraftSummaries.ts';
 import { useRecords } from '../../data/useRecords.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
@@ -16,7 +17,7 @@ import { useSheet } from '../../ui/useSheet.ts';
 import { EmptyStage } from './EmptyStage.tsx';
 import { IdeaCard } from './IdeaCard.tsx';
 import { IdeaMenu } from './IdeaMenu.tsx';
-import { NewIdeaField } from './NewIdeaField.tsx';
+import { NEW_IDEA_TEXT, NewIdeaField } from './NewIdeaField.tsx';
 import { RawIdea } from './RawIdea.tsx';
 import { ReadyIdea } from './ReadyIdea.tsx';
 import { StagePager } from './StagePager.tsx';
@@ -26,16 +27,22 @@ export function PipelineScreen({ navigation, route }: ScreenProps<'Pipeline'>): 
   const ideas = useRecords('ideas');
   const summaries = useDraftSummaries();
   const menu = useSheet<Idea>();
-  const [selectedStage, setSelectedStage] = useState(route.params?.stage ?? 'raw');
+  const { localStore } = useAccount();
 
   const ideasByStage = useMemo(
     () => groupIdeasByStage(ideas, new Set(summaries.map(({ draft }) => draft.id))),
     [ideas, summaries],
   );
+  const firstWaitingStage =
+    ideasByStage.raw.length === 0 && ideasByStage.structured.length > 0 ? 'structured' : 'raw';
+  const [selectedStage, setSelectedStage] = useState(route.params?.stage ?? firstWaitingStage);
 
   function openNewDraft(draftId: string): void {
     setSelectedStage('ready');
-    if (navigation.isFocused()) navigation.navigate('DraftEditor', { draftId });
+    const isTypingNextIdea = localStore.getValue(NEW_IDEA_TEXT) !== '';
+    if (navigation.isFocused() && !isTypingNextIdea) {
+      navigation.navigate('DraftEditor', { draftId });
+    }
   }
 
   function renderIdea(idea: Idea, stage: IdeaStage): ReactNode {

@@ -4,6 +4,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
 import { GenerationNotice } from '../../components/generation/GenerationNotice.tsx';
+import { useAccount } from '../../data/account/AccountContext.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Note } from '../../ui/Note.tsx';
 import { Text } from '../../ui/Text.tsx';
@@ -28,6 +29,14 @@ export function RawIdea({
 }): ReactNode {
   const { generation, structureIdea } = useStructureAction(idea, onStructured);
   const lengthError = getLengthError(idea);
+  const { store } = useAccount();
+  // An idea that an edit returned to Raw still has its outline, which may be the creator's own.
+  const hasOutline = idea.title !== null;
+
+  function keepOutline(): void {
+    store.updateRecord('ideas', idea.id, { stage: 'structured' });
+    onStructured();
+  }
 
   if (generation.isRunning) {
     return (
@@ -49,12 +58,20 @@ export function RawIdea({
       {!generation.blocker && <GenerationNotice generation={generation} onRetry={structureIdea} />}
       {lengthError !== null && <Note text={lengthError} />}
       <Button
-        label="Structure"
+        label={hasOutline ? 'Structure again' : 'Structure'}
         icon={Sparkles}
         variant="secondary"
         disabled={generation.blocker !== null || lengthError !== null}
         onPress={structureIdea}
       />
+      {hasOutline && (
+        <Button
+          label="Keep the earlier outline"
+          variant="plain"
+          size="small"
+          onPress={keepOutline}
+        />
+      )}
     </>
   );
 }

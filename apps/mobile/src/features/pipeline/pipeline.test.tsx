@@ -89,6 +89,45 @@ test('editing the note of a Structured idea returns it to Raw, also offline', as
   expect(await screen.findByRole('tab', { name: 'Raw 1' })).toBeOnTheScreen();
 });
 
+test('an idea that returned to Raw can keep its outline', async () => {
+  await openPipeline([structuredIdea]);
+  await editNote('A staircase workout');
+  await openTab('Raw 1');
+
+  await pressButton('Keep the earlier outline');
+
+  expect(await screen.findByText('Measure')).toBeOnTheScreen();
+});
+
+test('without raw ideas, the Pipeline opens on Structured', async () => {
+  await launchApp({ ideas: [structuredIdea] });
+
+  await navigateToPipeline();
+
+  expect(await screen.findByText('Make draft')).toBeOnTheScreen();
+});
+
+test('Stop ends a generation that is still waiting for a stalled sync', async () => {
+  const { phone } = await openPipeline();
+  phone.isNetworkStalled = true;
+  await enterText('New idea', 'Kettle workout');
+  await pressButton('Add idea');
+  await pressButton('Structure');
+
+  await pressButton('Stop');
+
+  expect(await screen.findByText('You stopped this one.')).toBeOnTheScreen();
+});
+
+test('at the daily limit, a draft from the outline is offered', async () => {
+  const { userId } = await openPipeline([structuredIdea]);
+  await server.queryDatabase("insert into generation_logs values ($1, '2027-01-12', 50)", [userId]);
+
+  await setAppState('active');
+
+  expect(await screen.findByText('Draft from the outline')).toBeOnTheScreen();
+});
+
 test('deleting a draft returns its idea to Structured, also offline', async () => {
   const draft = buildDraft({ hook: 'Linked draft' });
   const ideas = [{ ...structuredIdea, stage: 'ready', draftId: draft.id }];

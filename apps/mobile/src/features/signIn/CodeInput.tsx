@@ -13,6 +13,13 @@ interface CodeInputProps {
   onChange: (code: string) => void;
 }
 
+/** Digits that do not fit after `previousCode`, such as a pasted code, start a new one. */
+function extractCode(text: string, previousCode: string): string {
+  const digits = text.replace(/\D/g, '');
+  const isOverflow = digits.length > SIGN_IN_CODE_LENGTH && digits.startsWith(previousCode);
+  return digits.slice(isOverflow ? previousCode.length : 0).slice(0, SIGN_IN_CODE_LENGTH);
+}
+
 /** One transparent input over six boxes, so that paste and one-time-code autofill work. */
 export function CodeInput({ code, hasError, onChange }: CodeInputProps): ReactNode {
   const styles = useStyles();
@@ -37,7 +44,7 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps): ReactNo
       <TextInput
         label="Six-digit code"
         value={code}
-        onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))}
+        onChangeText={(text) => onChange(extractCode(text, code))}
         autoFocus
         caretHidden
         inputMode="numeric"

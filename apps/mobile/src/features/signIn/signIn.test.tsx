@@ -71,6 +71,17 @@ test('an incorrect code is reported', async () => {
   expect(await screen.findByText(/That code didn’t work/)).toBeOnTheScreen();
 });
 
+test('a code pasted after an incorrect one replaces it', async () => {
+  const code = await openCodeScreen();
+  const incorrectCode = code === '000000' ? '000001' : '000000';
+  await enterText('Six-digit code', incorrectCode);
+  await screen.findByText(/That code didn’t work/);
+
+  await enterText('Six-digit code', incorrectCode + code);
+
+  expect(await screen.findByText('What do you post about?')).toBeOnTheScreen();
+});
+
 test('a code requested just before a restart can still be entered', async () => {
   await openCodeScreen();
   await startApp(createPhone());

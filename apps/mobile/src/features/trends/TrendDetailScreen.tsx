@@ -86,7 +86,7 @@ export function TrendDetailScreen({ navigation, route }: ScreenProps<'TrendDetai
   );
 
   return (
-    <Screen key={trendId} footer={footer}>
+    <Screen footer={footer}>
       <ScreenHeader
         title="Trend"
         action={{

@@ -45,10 +45,12 @@ function WatchlistButton(): ReactNode {
 }
 
 export function TrendsScreen(): ReactNode {
-  const { niche } = useProfile();
+  const { niche, platforms } = useProfile();
   const { trends, fetchedAt, isCurrent } = useTrendFeed();
   const now = useNow();
   const [filter, setFilter] = useState(NO_FILTER);
+
+  if (filter.platform && !platforms.includes(filter.platform)) setFilter(NO_FILTER);
 
   const updateText = fetchedAt ? ` · updated ${formatAge(fetchedAt, now)}` : '';
   const noResultsState = (

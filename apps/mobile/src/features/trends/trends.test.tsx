@@ -66,6 +66,17 @@ describe('the feed', () => {
     expect(await findTitles()).toHaveLength(3);
   });
 
+  test('is refreshed by a pull', async () => {
+    await launchApp();
+    await screen.findByText('Edit platforms');
+    await server.insertTrends(trends);
+    const [list] = screen.container.queryAll((element) => element.props.refreshControl);
+
+    await act(list.props.refreshControl.props.onRefresh);
+
+    expect(await findTitles()).toHaveLength(3);
+  });
+
   test.each([
     ['without a network', (phone) => phone.setConnected(false)],
     ['with an unreachable server', (phone) => (phone.isServerReachable = false)],
@@ -112,6 +123,15 @@ describe('the detail screen', () => {
     });
 
     expect(screen.getByText('Up 18 since yesterday')).toBeOnTheScreen();
+  });
+
+  test('leads to the other trends of its platform', async () => {
+    await launchApp({ trends });
+    await pressButton(/^Trend A/);
+
+    await pressButton(/^Trend B/);
+
+    expect(await screen.findByText('Matches Fitness')).toBeOnTheScreen();
   });
 
   test('shows the raw figures', async () => {

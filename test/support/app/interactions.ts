@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { server } from './remoteServer.ts';
 
@@ -11,8 +12,12 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
-export function openTab(name) {
-  return pressControl('tab', name);
+export function findTab(name, state) {
+  return screen.findByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name, ...state });
+}
+
+export async function openTab(name) {
+  await fireEvent.press(await findTab(name));
 }
 
 /** Replaces the text of the input with the given label. */

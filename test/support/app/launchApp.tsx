@@ -1,4 +1,4 @@
-import { act, cleanup, render, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, render, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { App } from '../../../apps/mobile/src/App.tsx';
@@ -7,6 +7,7 @@ import { buildProfile } from '../builders.ts';
 import { createHttpClient } from '../httpClient.ts';
 
 import { createFakePhone } from './fakePhone.tsx';
+import { findTab } from './interactions.ts';
 import {
   closeServer,
   server,
@@ -70,7 +71,7 @@ export async function launchApp({
 
   writeStoredSession(phone.services, { userId: uid, email, token });
   await startApp(phone);
-  await screen.findByRole('tab', { name: 'Trends' });
+  await findTab('Trends');
   await waitFor(() => expect(phone.requests).toContain('GET /v1/trends'));
 
   return { phone, services: phone.services, otherDevice, userId: uid, email };

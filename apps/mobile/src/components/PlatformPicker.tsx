@@ -1,12 +1,13 @@
 import { type Platform, PLATFORM_NAMES, PLATFORMS } from '@creator-planner/core/platforms';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconTile } from '../ui/IconTile.tsx';
 import { SelectableCard } from '../ui/SelectableCard.tsx';
 import { Text } from '../ui/Text.tsx';
 import { radii, spacing } from '../ui/tokens.ts';
-import { useIsCompactLayout } from '../ui/useIsCompactLayout.ts';
+
+const MIN_SINGLE_ROW_WIDTH = 320;
 
 interface PlatformPickerProps {
   value: Platform;
@@ -15,7 +16,8 @@ interface PlatformPickerProps {
 
 /** Selects one platform. */
 export function PlatformPicker({ value, onChange }: PlatformPickerProps): ReactNode {
-  const isCompact = useIsCompactLayout();
+  const { width, fontScale } = useWindowDimensions();
+  const needsTwoRows = width / fontScale < MIN_SINGLE_ROW_WIDTH;
 
   return (
     <View role="radiogroup" style={styles.grid}>
@@ -25,7 +27,7 @@ export function PlatformPicker({ value, onChange }: PlatformPickerProps): ReactN
           role="radio"
           isSelected={platform === value}
           onPress={() => onChange(platform)}
-          style={[styles.option, isCompact && styles.compactOption]}
+          style={[styles.option, needsTwoRows && styles.halfWidthOption]}
         >
           <IconTile icon={platform} tint={platform} size={34} />
           <Text variant="badge">{PLATFORM_NAMES[platform]}</Text>
@@ -46,5 +48,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: radii.field,
   },
-  compactOption: { flexBasis: '45%' },
+  halfWidthOption: { flexBasis: '45%' },
 });

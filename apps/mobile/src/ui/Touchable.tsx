@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import {
   type GestureResponderEvent,
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -42,7 +43,8 @@ export function Touchable({
 
   return (
     <AnimatedPressable
-      role={role}
+      // iOS has no trait for a tab, so VoiceOver would announce no role.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       onPress={handlePress}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}

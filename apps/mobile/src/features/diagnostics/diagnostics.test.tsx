@@ -3,11 +3,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   enterText,
+  findTab,
   openTab,
   pressButton,
-  signOut,
   pressControl,
   signInWithCode,
+  signOut,
 } from '../../../../../test/support/app/interactions.ts';
 import {
   createPhone,
@@ -242,5 +243,5 @@ test('the error screen leads back to the signed-in app', async () => {
 
   await pressButton('Back to the app');
 
-  expect(await screen.findByRole('tab', { name: 'Trends' })).toBeSelected();
+  expect(await findTab('Trends')).toBeSelected();
 });

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import {
   enterText,
+  findTab,
   openTab,
   pressButton,
   waitForRows,
@@ -75,9 +76,7 @@ test('a swipe moves to the next stage', async () => {
 
   await swipeHorizontally('stages', -150);
 
-  expect(
-    await screen.findByRole('tab', { name: 'Structured 0', selected: true }),
-  ).toBeOnTheScreen();
+  expect(await findTab('Structured 0', { selected: true })).toBeOnTheScreen();
 });
 
 test('editing the note of a Structured idea returns it to Raw, also offline', async () => {
@@ -86,7 +85,7 @@ test('editing the note of a Structured idea returns it to Raw, also offline', as
 
   await editNote('A staircase workout');
 
-  expect(await screen.findByRole('tab', { name: 'Raw 1' })).toBeOnTheScreen();
+  expect(await findTab('Raw 1')).toBeOnTheScreen();
 });
 
 test('an idea that returned to Raw can keep its outline', async () => {
@@ -180,7 +179,7 @@ test('a busy generator can be retried', async () => {
 
   await pressButton('Retry');
 
-  expect(await screen.findByRole('tab', { name: 'Structured 1' })).toBeOnTheScreen();
+  expect(await findTab('Structured 1')).toBeOnTheScreen();
 });
 
 test('a structure for a note that was edited meanwhile is discarded', async () => {

@@ -95,7 +95,7 @@ describe('week', () => {
 describe('month', () => {
   test('selecting a day lists its posts', async () => {
     await launchPlanner(buildPostRecords({ slot: { date: '2027-01-28' } }));
-    await pressControl('tab', 'Month');
+    await openTab('Month');
 
     await pressControl('radio', 'Thursday 28 January, 1 post');
 
@@ -104,7 +104,7 @@ describe('month', () => {
 
   test('the next month displays its post count', async () => {
     await launchPlanner(buildPostRecords({ slot: { date: '2027-02-28' } }));
-    await pressControl('tab', 'Month');
+    await openTab('Month');
 
     await pressButton('Next month');
 
@@ -113,10 +113,10 @@ describe('month', () => {
 
   test('the week view opens on the selected day', async () => {
     await launchPlanner();
-    await pressControl('tab', 'Month');
+    await openTab('Month');
     await pressControl('radio', /^Thursday 28 January/);
 
-    await pressControl('tab', 'Week');
+    await openTab('Week');
 
     expect(screen.getByText('25 – 31 January')).toBeOnTheScreen();
   });

@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   openTab,
   pressButton,
+  signOut,
   pressControl,
   waitForRows,
 } from '../../../../../test/support/app/interactions.ts';
@@ -115,7 +116,7 @@ describe('recomputation', () => {
     const { services } = await launchWithReminder();
 
     await openTab('Profile');
-    await pressButton('Sign out');
+    await signOut();
 
     await waitForReminders(services, []);
   });

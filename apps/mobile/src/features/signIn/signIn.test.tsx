@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import {
   enterText,
+  findTab,
   pressButton,
   signInWithCode,
 } from '../../../../../test/support/app/interactions.ts';
@@ -32,7 +33,7 @@ test('signing in to an existing account leads to Trends', async () => {
 
   await signInWithCode(account.email);
 
-  expect(await screen.findByRole('tab', { name: 'Trends' })).toBeSelected();
+  expect(await findTab('Trends')).toBeSelected();
 });
 
 test('a malformed address is reported beside the field', async () => {

@@ -1,5 +1,4 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 
 import { Duration } from 'luxon';
 import { TextInput } from 'react-native';
@@ -36,8 +35,8 @@ export function createFakePhone(apiUrl) {
     /** Each request as "METHOD /path". */
     requests: [],
     isServerReachable: true,
-    /** While true, a request gets no response until it is aborted. */
-    isNetworkStalled: false,
+    /** Requests wait for this promise, as on a stalled network. */
+    requestDelay: Promise.resolve(),
     timeZone: 'Europe/Lisbon',
     uses24HourClock: true,
 
@@ -63,7 +62,7 @@ export function createFakePhone(apiUrl) {
       async fetch(url, init) {
         if (!isConnected || !phone.isServerReachable) throw new TypeError('Network request failed');
         phone.requests.push(`${init.method} ${new URL(url).pathname}`);
-        if (phone.isNetworkStalled && !init.signal.aborted) await once(init.signal, 'abort');
+        if (!init.signal.aborted) await phone.requestDelay;
         return fetch(url, init);
       },
     },

@@ -6,7 +6,7 @@ import type { Platform } from '@creator-planner/core/platforms';
 import type { RouteName } from '../navigation/routes.ts';
 
 /** Events hold names and enum values only, so that no id, address or text can be logged. */
-export type DiagnosticEvent =
+type DiagnosticEvent =
   | { name: 'screen_viewed'; screen: RouteName }
   | {
       name: 'generation_ended';
@@ -23,7 +23,10 @@ export interface Diagnostics {
   configure(options: { hasConsent: boolean }): void;
   logEvent(event: DiagnosticEvent): void;
   /** Logs the error's type. Its message may quote the creator's text, and is never sent. */
-  logError(error: unknown, source: 'render' | 'uncaught' | 'storage' | 'reminders'): void;
+  logError(
+    error: unknown,
+    source: 'render' | 'uncaught' | 'storage' | 'reminders' | 'export',
+  ): void;
   flushEvents(): Promise<void>;
   /** True unless Statsig has reported the gate as off. */
   isGateEnabled(name: GateName): boolean;

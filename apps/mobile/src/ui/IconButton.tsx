@@ -35,7 +35,7 @@ export function IconButton({
       style={[styles.plain, styles[variant], isMuted && styles.muted, style]}
       {...props}
     >
-      <Icon source={icon} color={props.disabled ? 'borderStrong' : color} fill={fill} />
+      <Icon source={icon} color={props.disabled ? 'iconDisabled' : color} fill={fill} />
     </Touchable>
   );
 }

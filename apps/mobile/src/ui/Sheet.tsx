@@ -22,6 +22,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from './Text.tsx';
 import { createStyles } from './theme.ts';
+import { hideToast } from './toast.ts';
 import { durations, radii, sizes, spacing } from './tokens.ts';
 import type { SheetState } from './useSheet.ts';
 
@@ -86,7 +87,9 @@ function OpenSheet({ state, title, hasList = false, children }: SheetProps): Rea
       return;
     }
 
+    // Either would cover the sheet's buttons.
     Keyboard.dismiss();
+    hideToast();
     modalRef.current?.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       close();

@@ -3,7 +3,7 @@ import { deleteWithUndo } from '../deleteWithUndo.ts';
 
 // Ids derive from what is watched, so two devices cannot create two items for it.
 
-export function getTrendWatchId(trendId: string): string {
+function getTrendWatchId(trendId: string): string {
   return `trend:${trendId}`;
 }
 

@@ -29,7 +29,7 @@ export function useCarouselExport(
   deck: SlideDeck,
   slideViewsRef: RefObject<SlideViews | null>,
 ): CarouselExport {
-  const { media, sharing, haptics } = useServices();
+  const { media, sharing, haptics, diagnostics } = useServices();
   const navigation = useNavigation();
 
   // A state describes one theme and text, so a change of either returns to idle.
@@ -75,7 +75,8 @@ export function useCarouselExport(
       }
       haptics.playFeedback('success');
       setState({ status: 'saved' });
-    } catch {
+    } catch (error) {
+      diagnostics.logError(error, 'export');
       setState({ status: 'saveFailed', savedCount });
       if (!navigation.isFocused())
         showToast({ message: 'Your slides didn’t finish saving.', isError: true });
@@ -87,7 +88,8 @@ export function useCarouselExport(
       const content = buildPdf(await captureSlides('jpg'), imageSize);
       setState(IDLE_STATE);
       await sharing.shareFile({ name: `${fileStem}.pdf`, mimeType: 'application/pdf', content });
-    } catch {
+    } catch (error) {
+      diagnostics.logError(error, 'export');
       setState({ status: 'pdfFailed' });
     }
   }

@@ -5,6 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { launchEditor } from '../../../../../test/support/app/draftEditor.ts';
 import {
   enterText,
+  findTab,
   openTab,
   pressButton,
   pressControl,
@@ -116,7 +117,7 @@ test('scheduling stores the slot', async () => {
 test('scheduling leads to the Planner', async () => {
   await scheduleOnWednesday();
 
-  expect(await screen.findByRole('tab', { name: 'Planner' })).toBeSelected();
+  expect(await findTab('Planner')).toBeSelected();
 });
 
 test('offline, Audit is disabled for a draft without an audit', async () => {

@@ -108,7 +108,8 @@ test('without raw ideas, the Pipeline opens on Structured', async () => {
 
 test('Stop ends a generation that is still waiting for a stalled sync', async () => {
   const { phone } = await openPipeline();
-  phone.isNetworkStalled = true;
+  const stall = Promise.withResolvers();
+  phone.requestDelay = stall.promise;
   await enterText('New idea', 'Kettle workout');
   await pressButton('Add idea');
   await pressButton('Structure');
@@ -116,6 +117,7 @@ test('Stop ends a generation that is still waiting for a stalled sync', async ()
   await pressButton('Stop');
 
   expect(await screen.findByText('You stopped this one.')).toBeOnTheScreen();
+  stall.resolve();
 });
 
 test('at the daily limit, a draft from the outline is offered', async () => {

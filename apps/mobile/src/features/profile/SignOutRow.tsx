@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { useSessionController } from '../../data/session/SessionContext.ts';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
-import { hideToast } from '../../ui/toast.ts';
 import { useSheet } from '../../ui/useSheet.ts';
 
 import { useSyncSummary } from './useSyncSummary.ts';
@@ -36,15 +35,9 @@ export function SignOutRow(): ReactNode {
   const { unsyncedEntries } = useSyncSummary();
   const confirmation = useSheet();
 
-  function requestSignOut(): void {
-    // Ending an Undo toast writes its deletion, which is then counted and pushed.
-    hideToast();
-    confirmation.open();
-  }
-
   return (
     <>
-      <ListRow icon={LogOut} label="Sign out" accessory={null} onPress={requestSignOut} />
+      <ListRow icon={LogOut} label="Sign out" accessory={null} onPress={confirmation.open} />
       <ConfirmSheet
         state={confirmation}
         {...describeSignOut(unsyncedEntries.length)}

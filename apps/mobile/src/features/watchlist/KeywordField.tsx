@@ -17,7 +17,8 @@ export function KeywordField(): ReactNode {
   const text = useLocalValue(KEYWORD_INPUT);
   const [submitError, setSubmitError] = useState<string | null>(null);
 
-  const keyword = text.trim();
+  // Without its "#", a hashtag also matches a tag that was stored without one.
+  const keyword = text.trim().replace(/^#/, '');
   const excessLength = keyword.length - KEYWORD_LENGTH.max;
 
   function changeText(nextText: string): void {

@@ -28,3 +28,14 @@ test('a database error does not reach the client', async () => {
     message: 'Internal server error',
   });
 });
+
+test.each(['/v1/sync/pull', '/v1/trends'])(
+  'the response of %s must not be cached',
+  async (path) => {
+    const device = await server.signIn();
+
+    const { headers } = await device.sendRequest('GET', path);
+
+    expect(headers.get('cache-control')).toBe('no-store');
+  },
+);

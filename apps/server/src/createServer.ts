@@ -32,6 +32,11 @@ export async function createServer(context: ServerContext): Promise<FastifyInsta
   server.setSerializerCompiler(() => (body) => JSON.stringify(body));
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleNotFound);
+  // A phone's HTTP cache would otherwise keep tokens and drafts unencrypted.
+  server.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
   drainConnectionsOnClose(server);
   scheduleExpiredRowDeletion(server, context);
 

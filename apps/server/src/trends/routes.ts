@@ -19,7 +19,7 @@ async function applyEtag(
   if (reply.statusCode !== 200 || typeof payload !== 'string') return payload;
 
   const etag = `"${hash('sha256', payload, 'base64url')}"`;
-  reply.header('etag', etag).header('cache-control', 'private, no-cache');
+  reply.header('etag', etag);
 
   // The header may be a list, and a compressing proxy adds the prefix "W/".
   if (!request.headers['if-none-match']?.includes(etag)) return payload;

@@ -26,7 +26,11 @@ export class SyncScheduler {
   runNow(): void {
     this.#failureCount = 0;
     this.#isRunRequested = true;
-    this.#setTimer(0);
+    if (this.#isStopped || this.#isRunning) return;
+
+    // No timer, because Android pauses timers as soon as the app enters the background.
+    clearTimeout(this.#timer);
+    void this.#run();
   }
 
   /** For edits: those within `PUSH_DELAY_MS` of the first share one push. */

@@ -42,8 +42,9 @@ export function startBackgroundTasks(services: Services, account: Account): () =
       if (entries.some((entry) => entry.status === 'pending')) scheduler.runSoon();
     }),
     services.network.subscribe((hasNetwork) => {
+      const isReconnect = hasNetwork && !localStore.getValue(CONNECTION).hasNetwork;
       localStore.updateValue(CONNECTION, { hasNetwork });
-      if (hasNetwork) scheduler.runNow();
+      if (isReconnect) scheduler.runNow();
     }),
     // After any failed request, the scheduler's retries detect when the server is back.
     localStore.subscribe(() => {

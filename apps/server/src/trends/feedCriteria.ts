@@ -30,7 +30,7 @@ export async function selectFeedCriteria(
         select trend_id from watch_items where user_id = ${userId} and kind = 'trend'
       )`.as('watchedTrendIds'),
       sql<string[]>`array(
-        select distinct btrim(fold_case(keyword))
+        select distinct fold_keyword_text(btrim(keyword))
         from watch_items where user_id = ${userId} and kind = 'keyword'
       )`.as('keywords'),
     ])

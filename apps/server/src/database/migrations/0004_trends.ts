@@ -51,10 +51,14 @@ const FUNCTION_DEFINITIONS = String.raw`
   create function merge_terms(vectors tsvector[]) returns tsvector immutable parallel safe
     return array_to_tsvector(array(select unnest(tsvector_to_array(unnest(vectors)))));
 
+  -- Mirrors foldKeywordText in the app.
+  create function fold_keyword_text(value text) returns text immutable parallel safe
+    return translate(fold_case(value), '‘’-', $$'' $$);
+
   -- The line breaks keep a keyword from matching across two fields.
   create function get_keyword_text(title text, hook_pattern text, tags text[]) returns text
     immutable parallel safe
-    return fold_case(array_to_string(array[title, hook_pattern] || tags, E'\n'));
+    return fold_keyword_text(array_to_string(array[title, hook_pattern] || tags, E'\n'));
 
   create function get_bigrams(value text) returns text[] immutable parallel safe
     return array(

@@ -20,7 +20,7 @@ function readOutputs(stream) {
 
 /** The characters sent for an output that grows by one token every 10 ms. */
 function measureTraffic(tokenCount) {
-  const stream = new EventStream();
+  const stream = new EventStream({ isSample: false });
   let length = 0;
   for (let count = 1; count <= tokenCount; count += 1) {
     stream.sendPartial({ caption: 'word'.repeat(count) });
@@ -31,7 +31,7 @@ function measureTraffic(tokenCount) {
 }
 
 test('the first partial with text is sent at once', () => {
-  const stream = new EventStream();
+  const stream = new EventStream({ isSample: false });
 
   for (const output of [{}, { hooks: [''] }, { hooks: ['Your'] }]) stream.sendPartial(output);
 
@@ -39,7 +39,7 @@ test('the first partial with text is sent at once', () => {
 });
 
 test('only the latest partial of an interval is sent', () => {
-  const stream = new EventStream();
+  const stream = new EventStream({ isSample: false });
 
   for (const cta of ['Save', 'Save this', 'Save this post']) stream.sendPartial({ cta });
   vi.runAllTimers();
@@ -48,7 +48,7 @@ test('only the latest partial of an interval is sent', () => {
 });
 
 test('no partial follows the result', () => {
-  const stream = new EventStream();
+  const stream = new EventStream({ isSample: false });
   for (const cta of ['Save', 'Save this']) stream.sendPartial({ cta });
 
   stream.sendFinalEvent({ type: 'result', output: { cta: 'Save this post' } });

@@ -29,10 +29,12 @@ export class EventStream {
   readonly #abortController = new AbortController();
   /** Aborts when the client disconnects, because Fastify then destroys `body`. */
   readonly signal = this.#abortController.signal;
+  readonly #isSample: boolean;
   #pendingOutput: object | null = null;
   #throttleTimer: NodeJS.Timeout | undefined;
 
-  constructor() {
+  constructor({ isSample }: { isSample: boolean }) {
+    this.#isSample = isSample;
     this.body.once('close', () => {
       if (!this.body.writableEnded) this.#abortController.abort();
     });
@@ -57,7 +59,11 @@ export class EventStream {
     this.#throttleTimer = undefined;
     if (this.#pendingOutput === null || !this.body.writable) return;
 
-    const text = formatEvent({ type: 'partial', output: this.#pendingOutput });
+    const text = formatEvent({
+      type: 'partial',
+      output: this.#pendingOutput,
+      isSample: this.#isSample,
+    });
     this.#pendingOutput = null;
     this.body.write(text);
 

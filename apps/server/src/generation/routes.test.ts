@@ -26,7 +26,7 @@ test('a generation streams a partial, then the result with its usage', async () 
   const { events } = await startGeneration(server, await server.signIn());
 
   expect(await Array.fromAsync(events)).toEqual([
-    { type: 'partial', output: { hooks: ['Your'] } },
+    { type: 'partial', output: { hooks: ['Your'] }, isSample: true },
     {
       type: 'result',
       output: { ...SAMPLE_POST, slides: [], script: [] },

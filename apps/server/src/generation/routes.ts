@@ -37,7 +37,7 @@ export function registerGenerationRoutes(server: TypedServer, context: ServerCon
     // The creator stopped during the queries. Fastify would log a stream sent now as an error.
     if (reply.raw.destroyed) return undefined;
 
-    const stream = new EventStream();
+    const stream = new EventStream(context.generator);
     const options: CallOptions = {
       creator,
       signal: stream.signal,

@@ -66,6 +66,6 @@ export type GenerationErrorCode =
 
 /** The `data` of one server-sent event. A stream has partials, then one result or one error. */
 export type GenerationEvent<Output> =
-  | { type: 'partial'; output: PartialOutput<Output> }
+  | { type: 'partial'; output: PartialOutput<Output>; isSample: boolean }
   | { type: 'result'; output: Output; isSample: boolean; usage: Usage }
   | { type: 'error'; code: GenerationErrorCode; usage: Usage };

@@ -1,7 +1,6 @@
 import type { SessionRequest, SessionResponse } from '@creator-planner/core/api/auth';
 import type {
   GenerationTask,
-  PartialOutput,
   TaskOutputs,
   TaskRequest,
 } from '@creator-planner/core/api/generation';
@@ -9,7 +8,11 @@ import type { ReportRequest } from '@creator-planner/core/api/reports';
 import type { PullResponse, PushRequest, PushResponse } from '@creator-planner/core/api/sync';
 import type { TrendFeed } from '@creator-planner/core/api/trends';
 
-import { type FinalEvent, readGenerationStream } from './readGenerationStream.ts';
+import {
+  type FinalEvent,
+  type PartialListener,
+  readGenerationStream,
+} from './readGenerationStream.ts';
 import {
   type ApiRequest,
   type BodyReader,
@@ -20,9 +23,9 @@ import {
 // The server ends a generation after 30 s with an event of its own.
 const GENERATION_TIMEOUT_MS = 35_000;
 
-interface StreamOptions<Output> {
+export interface StreamOptions<Output> {
   signal: AbortSignal;
-  onPartial: (output: PartialOutput<Output>) => void;
+  onPartial: PartialListener<Output>;
 }
 
 async function readJson<Body>(readBody: BodyReader): Promise<Body> {

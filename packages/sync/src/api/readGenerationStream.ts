@@ -5,16 +5,18 @@ import type { BodyReader } from './transport.ts';
 
 export type FinalEvent<Output> = Exclude<GenerationEvent<Output>, { type: 'partial' }>;
 
+export type PartialListener<Output> = (output: PartialOutput<Output>, isSample: boolean) => void;
+
 /** Passes each partial output to `onPartial`, and returns the result or error event. */
 export async function readGenerationStream<Output>(
   readBody: BodyReader,
-  onPartial: (output: PartialOutput<Output>) => void,
+  onPartial: PartialListener<Output>,
 ): Promise<FinalEvent<Output>> {
   let finalEvent: FinalEvent<Output> | undefined;
   const parser = createParser({
     onEvent({ data }) {
       const event: GenerationEvent<Output> = JSON.parse(data);
-      if (event.type === 'partial') onPartial(event.output);
+      if (event.type === 'partial') onPartial(event.output, event.isSample);
       else finalEvent = event;
     },
   });

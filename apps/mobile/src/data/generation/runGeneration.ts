@@ -2,12 +2,12 @@ import { ApiError, hasErrorCode } from '@creator-planner/core/api/errors';
 import type {
   GenerationRequest,
   GenerationTask,
-  PartialOutput,
   TaskOutputs,
   TaskRequest,
 } from '@creator-planner/core/api/generation';
 import type { GenerationFailure } from '@creator-planner/core/generation/failure';
 import { getRemainingGenerationCount } from '@creator-planner/core/generation/quota';
+import type { StreamOptions } from '@creator-planner/sync/api/ApiClient';
 import { DateTime } from 'luxon';
 
 import { USAGE } from '../account/localValues.ts';
@@ -33,7 +33,7 @@ function waitForAbort(signal: AbortSignal): Promise<unknown> {
 export async function runGeneration<Task extends GenerationTask>(
   account: Account,
   request: TaskRequest<Task>,
-  options: { signal: AbortSignal; onPartial: (output: PartialOutput<TaskOutputs[Task]>) => void },
+  options: StreamOptions<TaskOutputs[Task]>,
 ): Promise<Outcome<TaskOutputs[Task]>> {
   const { api, localStore, syncClient, table } = account;
 

@@ -18,6 +18,7 @@ interface RunState<Output> {
   /** Set while a request is running. */
   controller: AbortController | null;
   partial: PartialOutput<Output> | null;
+  isPartialSample: boolean;
   failure: GenerationFailure | null;
 }
 
@@ -32,6 +33,7 @@ export interface GenerationStatus {
 export interface Generation<Task extends GenerationTask> extends GenerationStatus {
   /** The output so far. It is kept after a stop or a failure, and cleared by a result. */
   partial: PartialOutput<TaskOutputs[Task]> | null;
+  isPartialSample: boolean;
   /** Resolves to null if the run fails, is stopped, or another run with this key is active. */
   start: (request: TaskRequest<Task>) => Promise<GenerationResult<TaskOutputs[Task]> | null>;
   stop: () => void;
@@ -39,7 +41,7 @@ export interface Generation<Task extends GenerationTask> extends GenerationStatu
   reset: () => void;
 }
 
-const IDLE_STATE = { controller: null, partial: null, failure: null };
+const IDLE_STATE = { controller: null, partial: null, isPartialSample: false, failure: null };
 
 /**
  * Runs one generation at a time under `key`. The state lives outside React, so a run continues when
@@ -55,7 +57,7 @@ export function useGeneration<Task extends GenerationTask>(key: string): Generat
     defaultValue: IDLE_STATE,
     isTransient: true,
   };
-  const { controller, partial, failure } = useLocalValue(runState);
+  const { controller, partial, isPartialSample, failure } = useLocalValue(runState);
   const blocker = useGenerationBlocker();
 
   async function startRun(request: TaskRequest<Task>): ReturnType<Generation<Task>['start']> {
@@ -65,7 +67,8 @@ export function useGeneration<Task extends GenerationTask>(key: string): Generat
 
     const outcome = await runGeneration<Task>(account, request, {
       signal: runController.signal,
-      onPartial: (output) => localStore.updateValue(runState, { partial: output }),
+      onPartial: (output, isSample) =>
+        localStore.updateValue(runState, { partial: output, isPartialSample: isSample }),
     });
     diagnostics.logEvent({
       name: 'generation_ended',
@@ -90,6 +93,7 @@ export function useGeneration<Task extends GenerationTask>(key: string): Generat
     blocker,
     failure,
     partial,
+    isPartialSample,
     start: startRun,
     stop: () => localStore.getValue(runState).controller?.abort(),
     reset: () => localStore.updateValue(runState, { partial: null, failure: null }),

@@ -1,5 +1,5 @@
 import { MAX_YOUTUBE_TITLE_LENGTH } from '@creator-planner/core/drafts/postLength';
-import { buildOutputSchema } from '@creator-planner/core/generation/build';
+import { buildOutputSchema, MAX_HOOK_COUNT } from '@creator-planner/core/generation/build';
 import {
   type IgLabOutput,
   igLabOutputSchema,
@@ -35,8 +35,6 @@ import { createOutputFormat, type OutputFormat } from './outputFormat.ts';
 
 // Providers do not all enforce lengths and counts. So each schema accepts any length, normalizes
 // the value, and only then checks it against the task's output schema.
-
-const MAX_HOOK_COUNT = 5;
 
 const textSchema = z.string().transform((text) => sanitizeText(text).trim());
 const requiredTextSchema = textSchema.pipe(createTextSchema({ min: 1 }));

@@ -77,9 +77,7 @@ export function useTool<Task extends ToolTask>(
 
   function keepPartialOutput(): void {
     const run = localStore.getValue(tool.run);
-    // The server reports `isSample` with a result only, so the last result's value is reused.
-    const isSample = localStore.getValue(tool.state).result?.isSample ?? false;
-    if (run && generation.partial) storeResult(run, generation.partial, isSample);
+    if (run && generation.partial) storeResult(run, generation.partial, generation.isPartialSample);
   }
 
   return {

@@ -17,7 +17,7 @@ const deviceIdSchema = z.uuid().toLowerCase();
 const recordSchema: z.ZodType<SyncedRecord> = z.union(Object.values(RECORD_SCHEMAS));
 
 /** The server's state of one record. A null `record` is a tombstone. */
-export const changeSchema = z.object({
+const changeSchema = z.object({
   collection: collectionSchema,
   id: idSchema,
   updatedAt: timestampSchema,
@@ -86,7 +86,7 @@ export type WriteResult = z.infer<typeof writeResultSchema>;
 export const pushResponseSchema = z.object({ results: z.array(writeResultSchema) });
 export type PushResponse = z.infer<typeof pushResponseSchema>;
 
-export const usageSchema = z.object({ count: z.int(), resetsAt: timestampSchema });
+const usageSchema = z.object({ count: z.int(), resetsAt: timestampSchema });
 /** The creator's generations on the current day of the profile's time zone. */
 export type Usage = z.infer<typeof usageSchema>;
 

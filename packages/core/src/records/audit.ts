@@ -11,7 +11,7 @@ export type SubScores = Record<AuditArea, number>;
 export const MAX_SUB_SCORE = 20;
 const subScoreSchema = z.int().min(0).max(MAX_SUB_SCORE);
 
-export const improvementSchema = z.object({
+const improvementSchema = z.object({
   area: z.enum(AUDIT_AREAS),
   text: fieldTextSchema,
   /** The exact passage that `suggestedEdit` replaces. */

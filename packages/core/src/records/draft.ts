@@ -9,7 +9,7 @@ export const MAX_SLIDE_COUNT = 10;
 export const MAX_SCRIPT_SECTION_COUNT = 50;
 export const MAX_SECTION_SECONDS = 3_600;
 
-export const slideSchema = z.object({ heading: fieldTextSchema, text: fieldTextSchema });
+const slideSchema = z.object({ heading: fieldTextSchema, text: fieldTextSchema });
 export type Slide = z.infer<typeof slideSchema>;
 
 export const scriptSectionSchema = z.object({

@@ -21,6 +21,11 @@ async function applyVariant(page, session, { colorScheme, viewport, insets }) {
   await page.setViewportSize(viewport);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.waitForTimeout(ANIMATION_DURATION_MS);
+
+  // A sheet that opens after another one has closed is still moving at this time.
+  for (const sheet of await page.getByRole('dialog').elementHandles()) {
+    await Promise.allSettled([sheet.waitForElementState('stable')]);
+  }
 }
 
 /**

@@ -3,7 +3,7 @@ const POLL_INTERVAL_MS = 60_000;
 const MIN_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
-/** Exponential backoff with jitter, so that devices do not retry in step after an outage. */
+/** Exponential backoff with jitter, so that devices do not retry simultaneously after an outage. */
 function getRetryDelayMs(failureCount: number): number {
   const delayMs = Math.min(MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS * 2 ** failureCount);
   return delayMs * (0.5 + Math.random() / 2);
@@ -22,7 +22,7 @@ export class SyncScheduler {
     this.#synchronize = synchronize;
   }
 
-  /** For start, reconnect, foreground and manual retry: skips any remaining backoff. */
+  /** For start, reconnect, foreground, background and manual retry: skips any remaining backoff. */
   runNow(): void {
     this.#failureCount = 0;
     this.#isRunRequested = true;

@@ -29,7 +29,10 @@ export const mailConfigSchema = z.object({
 });
 export type MailConfig = z.infer<typeof mailConfigSchema>;
 
-const baseUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
+export const baseUrlSchema = z.url({
+  protocol: /^https?$/,
+  error: 'must be an http:// or https:// URL',
+});
 
 export const modelConfigSchema = z.discriminatedUnion(
   'AI_PROVIDER',

@@ -52,7 +52,7 @@ export async function consumeRateLimit(
   }
 }
 
-/** Takes back one request that `consumeRateLimit` counted. */
+/** Decrements the count of `subject`, which reverts one call of `consumeRateLimit`. */
 export async function refundRateLimit(
   context: ServerContext,
   limit: RateLimit,

@@ -30,13 +30,18 @@ test('a correct code creates a session', async () => {
   expect(response.body).toEqual({ token: expect.any(String), uid: expect.any(String) });
 });
 
-test('addresses are trimmed and compared without case', async () => {
+test('an address is trimmed', async () => {
   const { email, uid } = await server.signIn();
   const { code } = await receiveCode(email);
 
-  const response = await submitCode(` ${email.toUpperCase()} `, code);
+  expect((await submitCode(` ${email} `, code)).body.uid).toBe(uid);
+});
 
-  expect(response.body.uid).toBe(uid);
+test('an address is case-insensitive', async () => {
+  const { email, uid } = await server.signIn();
+  const { code } = await receiveCode(email);
+
+  expect((await submitCode(email.toUpperCase(), code)).body.uid).toBe(uid);
 });
 
 test('a code may contain spaces', async () => {

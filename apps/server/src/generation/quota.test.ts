@@ -27,13 +27,17 @@ async function startLimitedServer(limit) {
   return limitedServer;
 }
 
-test('at 50 generations the limit is reported and the generator is not called', async () => {
-  const device = await signInWithLog({ count: 50 });
-  const callCount = server.generator.calls.length;
-
-  const event = await requestGeneration(server, device);
+test('at 50 generations the limit is reported', async () => {
+  const event = await requestGeneration(server, await signInWithLog({ count: 50 }));
 
   expect(event).toMatchObject({ type: 'error', code: 'limit_reached', usage: { count: 50 } });
+});
+
+test('at 50 generations the generator is not called', async () => {
+  const callCount = server.generator.calls.length;
+
+  await requestGeneration(server, await signInWithLog({ count: 50 }));
+
   expect(server.generator.calls).toHaveLength(callCount);
 });
 

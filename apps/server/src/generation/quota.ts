@@ -19,7 +19,7 @@ export interface Charge {
   rejectionCode: 'limit_reached' | 'unavailable' | null;
 }
 
-/** Takes one generation off the creator's count, and uses `refundCount` of the day's refunds. */
+/** Decrements the creator's count and adds `refundCount`, unless that exceeds the refund limit. */
 async function decrementCount(
   database: Database,
   { userId, day, usage }: Charge,

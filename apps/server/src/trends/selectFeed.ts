@@ -44,7 +44,7 @@ async function selectTrends(
       ) as matched_tags
     from (select id, bool_or(is_match) as is_match from candidates group by id) as feed
     join trends using (id)
-    -- A platform-wide trend yields to its copy for the creator's niche, unless it is watched.
+    -- A platform-wide trend is replaced by its copy for the niche, unless it is watched.
     where id || ':' || ${criteria.nicheKey} not in (select id from candidates)
       or id = any (${criteria.watchedTrendIds})
     order by is_match desc, momentum desc, id

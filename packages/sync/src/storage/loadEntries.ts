@@ -14,7 +14,7 @@ function parseEntry(key: string, json: string): Entry | null {
   }
 }
 
-/** Moves an unreadable value aside, and rewinds the cursor so the next pull restores the record. */
+/** Renames an unreadable `key`, and rewinds the cursor so the next pull restores the record. */
 function quarantineEntry(storage: KeyValueStorage, key: string, json: string): void {
   const cursor = storage.getString(CURSOR_KEY);
   if (cursor && isWellFormedCursor(cursor)) storage.set(CURSOR_KEY, rewindCursor(cursor));

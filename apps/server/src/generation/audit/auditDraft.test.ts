@@ -36,6 +36,12 @@ async function interruptAudit(device, action) {
   return generation.readFinalEvent();
 }
 
+function deleteDraftDuringAudit(device) {
+  return interruptAudit(device, () =>
+    device.pushWrites([buildWrite('drafts', draft, { record: null, updatedAt })]),
+  );
+}
+
 function selectDraftRows({ uid }) {
   return server.database.selectFrom('drafts').selectAll().where('userId', '=', uid).execute();
 }
@@ -107,14 +113,17 @@ test('contentHash identifies the audited text when the draft is edited meanwhile
   expect(output.contentHash).toBe(hashDraftContent(draft));
 });
 
-test('no audit is stored or counted for a draft that is deleted meanwhile', async () => {
-  const device = await signInWithDraft();
-
-  const event = await interruptAudit(device, () =>
-    device.pushWrites([buildWrite('drafts', draft, { record: null, updatedAt })]),
-  );
+test('the audit of a draft that is deleted meanwhile fails with a refund', async () => {
+  const event = await deleteDraftDuringAudit(await signInWithDraft());
 
   expect(event).toMatchObject({ type: 'error', code: 'unavailable', usage: { count: 0 } });
+});
+
+test('no audit is stored for a draft that is deleted meanwhile', async () => {
+  const device = await signInWithDraft();
+
+  await deleteDraftDuringAudit(device);
+
   expect(await device.listRecords('audits')).toEqual([]);
 });
 

@@ -6,15 +6,15 @@ import type { LanguageModelMiddleware } from '@ai-sdk/core';
 const UNBATCHED_LENGTH = 40;
 const BATCH_INTERVAL_MS = 100;
 
-let lastTurn: Promise<void> = Promise.resolve();
+let lastIteration: Promise<void> = Promise.resolve();
 
 /**
  * Resumes one caller per iteration of the event loop. A request needs about ten iterations to reach
  * its first text, and on a busy process each would otherwise parse the backlog of every stream.
  */
-function waitForTurn(): Promise<void> {
-  lastTurn = lastTurn.then(() => setImmediate());
-  return lastTurn;
+function waitForLoopIteration(): Promise<void> {
+  lastIteration = lastIteration.then(() => setImmediate());
+  return lastIteration;
 }
 
 /**
@@ -50,7 +50,7 @@ export const deltaBatchingMiddleware: LanguageModelMiddleware = {
             flushBatch(controller);
           } else if (performance.now() - batchStartTimeMs >= BATCH_INTERVAL_MS) {
             flushBatch(controller);
-            await waitForTurn();
+            await waitForLoopIteration();
             batchStartTimeMs = performance.now();
           }
         },

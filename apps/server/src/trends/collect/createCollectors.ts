@@ -1,15 +1,13 @@
 import * as z from 'zod';
 
-import { readConfig } from '../../config.ts';
+import { baseUrlSchema, readConfig } from '../../config.ts';
 
 import type { Collector } from './collector.ts';
 import { createInstagramCollector } from './instagram/instagramCollector.ts';
 import { createTiktokCollector } from './tiktok/tiktokCollector.ts';
 import { createYoutubeCollector } from './youtube/youtubeCollector.ts';
 
-const baseUrlSchema = z
-  .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
-  .transform((url) => url.replace(/\/$/, ''));
+const apiUrlSchema = baseUrlSchema.transform((url) => url.replace(/\/$/, ''));
 
 const commonConfigSchema = z.object({
   COLLECTOR_TIMEOUT_MS: z.coerce.number().int().min(1).max(600_000).default(15_000),
@@ -18,7 +16,7 @@ const commonConfigSchema = z.object({
 const youtubeConfigSchema = z.object({
   YOUTUBE_API_KEY: z.string(),
   YOUTUBE_DAILY_SEARCH_LIMIT: z.coerce.number().int().min(0).default(100),
-  YOUTUBE_BASE_URL: baseUrlSchema.default('https://www.googleapis.com/youtube/v3'),
+  YOUTUBE_BASE_URL: apiUrlSchema.default('https://www.googleapis.com/youtube/v3'),
 });
 
 const tiktokConfigSchema = z.object({
@@ -28,13 +26,13 @@ const tiktokConfigSchema = z.object({
     .string()
     .regex(/^[A-Z]{2}$/, 'must be a code such as US')
     .default('US'),
-  TIKTOK_BASE_URL: baseUrlSchema.default('https://business-api.tiktok.com/open_api/v1.3'),
+  TIKTOK_BASE_URL: apiUrlSchema.default('https://business-api.tiktok.com/open_api/v1.3'),
 });
 
 const instagramConfigSchema = z.object({
   INSTAGRAM_ACCESS_TOKEN: z.string(),
   INSTAGRAM_USER_ID: z.string(),
-  INSTAGRAM_BASE_URL: baseUrlSchema.default('https://graph.facebook.com/v26.0'),
+  INSTAGRAM_BASE_URL: apiUrlSchema.default('https://graph.facebook.com/v26.0'),
 });
 
 /** Creates a collector for each source that has credentials. Incomplete ones are an error. */

@@ -15,6 +15,10 @@ export interface Target {
   collectTrends: (context: CollectorContext) => Promise<CollectedBatch>;
 }
 
+function getTargetKey({ nicheKey }: Target): string {
+  return nicheKey ?? PLATFORM_TARGET_KEY;
+}
+
 /** Least recently attempted first. Among equals, the niche with more creators is first. */
 async function selectActiveNiches(
   database: Database,
@@ -68,7 +72,7 @@ export async function selectDueTargets(
     .where('attemptedAt', '>', now.minus(REFRESH_INTERVAL).toISO())
     .execute();
   const recentKeys = new Set(recentRefreshes.map(({ targetKey }) => targetKey));
-  return targets.filter(({ nicheKey }) => !recentKeys.has(nicheKey ?? PLATFORM_TARGET_KEY));
+  return targets.filter((target) => !recentKeys.has(getTargetKey(target)));
 }
 
 export async function recordAttempt(
@@ -79,7 +83,7 @@ export async function recordAttempt(
 ): Promise<void> {
   await database
     .insertInto('collectorRefreshes')
-    .values({ source, targetKey: target.nicheKey ?? PLATFORM_TARGET_KEY, ...attempt })
+    .values({ source, targetKey: getTargetKey(target), ...attempt })
     .onConflict((conflict) => conflict.columns(['source', 'targetKey']).doUpdateSet(attempt))
     .execute();
 }

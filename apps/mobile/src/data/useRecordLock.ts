@@ -10,7 +10,7 @@ interface FocusHandlers {
   onBlur: () => void;
 }
 
-/** A cursor that was left in a field must not hold back another device's edit indefinitely. */
+/** A focused but idle input must not defer another device's edit indefinitely. */
 const TYPING_TIMEOUT_MS = 15_000;
 
 /** Locks the record now and after each local edit. Returns the function that ends this. */

@@ -98,7 +98,19 @@ function OpenSheet({ state, title, hasList = false, children }: SheetProps): Rea
     return () => subscription.remove();
   }, [phase, close]);
 
-  const header = title !== undefined && <SheetHeader title={title} />;
+  const dialog = (
+    <View
+      role="dialog"
+      aria-modal
+      onAccessibilityEscape={() => close()}
+      style={
+        hasList ? styles.listFrame : [styles.content, { paddingBottom: insets.bottom + spacing.md }]
+      }
+    >
+      {title !== undefined && <SheetHeader title={title} />}
+      {children}
+    </View>
+  );
 
   return (
     <BottomSheetModal
@@ -120,29 +132,7 @@ function OpenSheet({ state, title, hasList = false, children }: SheetProps): Rea
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
     >
-      {hasList ? (
-        <View
-          role="dialog"
-          aria-modal
-          onAccessibilityEscape={() => close()}
-          style={styles.listFrame}
-        >
-          {header}
-          {children}
-        </View>
-      ) : (
-        <BottomSheetScrollView>
-          <View
-            role="dialog"
-            aria-modal
-            onAccessibilityEscape={() => close()}
-            style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
-          >
-            {header}
-            {children}
-          </View>
-        </BottomSheetScrollView>
-      )}
+      {hasList ? dialog : <BottomSheetScrollView>{dialog}</BottomSheetScrollView>}
     </BottomSheetModal>
   );
 }

@@ -32,9 +32,9 @@ export function Sparkline({ points, color, height, width: fixedWidth }: Sparklin
 
   const times = points.map(({ date }) => Date.parse(date));
   const values = points.map(({ value }) => value);
-  const xs = scaleValues(times, 1, width - DOT_RADIUS);
-  const ys = scaleValues(values, height * (1 - BASELINE_FRACTION), DOT_RADIUS);
-  const linePath = `M${xs.map((x, index) => `${x},${ys[index]}`).join('L')}`;
+  const xCoordinates = scaleValues(times, 1, width - DOT_RADIUS);
+  const yCoordinates = scaleValues(values, height * (1 - BASELINE_FRACTION), DOT_RADIUS);
+  const linePath = `M${xCoordinates.map((x, index) => `${x},${yCoordinates[index]}`).join('L')}`;
 
   return (
     <View
@@ -55,7 +55,7 @@ export function Sparkline({ points, color, height, width: fixedWidth }: Sparklin
             strokeLinecap="round"
             strokeLinejoin="round"
           />
-          <Circle cx={xs.at(-1)} cy={ys.at(-1)} r={DOT_RADIUS} fill={stroke} />
+          <Circle cx={xCoordinates.at(-1)} cy={yCoordinates.at(-1)} r={DOT_RADIUS} fill={stroke} />
         </Svg>
       )}
     </View>

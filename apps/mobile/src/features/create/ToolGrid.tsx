@@ -52,7 +52,7 @@ function ToolCard({ route, title, description, icon, tint }: ToolCardProps): Rea
 
 export function ToolGrid(): ReactNode {
   const isYouTubeLabEnabled = useGate('yt_lab_enabled');
-  const waitingCount = useRecords('ideas').filter((idea) => idea.stage !== 'ready').length;
+  const pendingIdeaCount = useRecords('ideas').filter((idea) => idea.stage !== 'ready').length;
 
   return (
     <View style={styles.grid}>
@@ -60,7 +60,9 @@ export function ToolGrid(): ReactNode {
         route="Pipeline"
         title="Pipeline"
         description={
-          waitingCount > 0 ? `${formatCount(waitingCount, 'idea')} waiting` : 'From notes to posts'
+          pendingIdeaCount > 0
+            ? `${formatCount(pendingIdeaCount, 'idea')} waiting`
+            : 'From notes to posts'
         }
         icon={Columns3}
         tint="warning"

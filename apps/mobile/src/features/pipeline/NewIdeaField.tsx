@@ -14,7 +14,7 @@ import { createStyles } from '../../ui/theme.ts';
 import { sizes, spacing } from '../../ui/tokens.ts';
 
 export const NEW_IDEA_TEXT: LocalValue<string> = { key: 'newIdeaText', defaultValue: '' };
-const MIN_COUNTED_LENGTH = 0.9 * IDEA_LENGTH.max;
+const COUNTER_THRESHOLD_LENGTH = 0.9 * IDEA_LENGTH.max;
 
 export function NewIdeaField({ onAdded }: { onAdded: () => void }): ReactNode {
   const styles = useStyles();
@@ -41,7 +41,7 @@ export function NewIdeaField({ onAdded }: { onAdded: () => void }): ReactNode {
 
   return (
     <>
-      {rawText.length >= MIN_COUNTED_LENGTH && (
+      {rawText.length >= COUNTER_THRESHOLD_LENGTH && (
         <LengthCounter length={rawText.length} maxLength={IDEA_LENGTH.max} />
       )}
       <View style={styles.row}>

@@ -33,9 +33,9 @@ export function PipelineScreen({ navigation, route }: ScreenProps<'Pipeline'>): 
     () => groupIdeasByStage(ideas, new Set(summaries.map(({ draft }) => draft.id))),
     [ideas, summaries],
   );
-  const firstWaitingStage =
+  const defaultStage =
     ideasByStage.raw.length === 0 && ideasByStage.structured.length > 0 ? 'structured' : 'raw';
-  const [selectedStage, setSelectedStage] = useState(route.params?.stage ?? firstWaitingStage);
+  const [selectedStage, setSelectedStage] = useState(route.params?.stage ?? defaultStage);
 
   function openNewDraft(draftId: string): void {
     setSelectedStage('ready');

@@ -23,16 +23,16 @@ const PAGE_SIZE = 40;
 
 export function TimeZoneScreen({ navigation }: ScreenProps<'TimeZone'>): ReactNode {
   const { store } = useAccount();
-  const { timezone: selectedName } = useProfile();
+  const { timezone: selectedTimeZone } = useProfile();
   const { device } = useServices();
-  const [deviceName] = useState(device.getTimeZone);
+  const [deviceTimeZone] = useState(device.getTimeZone);
   const [query, setQuery] = useState('');
   const [loadedCount, setLoadedCount] = useState(PAGE_SIZE);
   const deferredQuery = useDeferredValue(query);
 
   const matches = useMemo(
-    () => searchTimeZones(deferredQuery, [deviceName, selectedName]),
-    [deferredQuery, deviceName, selectedName],
+    () => searchTimeZones(deferredQuery, [deviceTimeZone, selectedTimeZone]),
+    [deferredQuery, deviceTimeZone, selectedTimeZone],
   );
   const options = useMemo(
     () => matches.slice(0, loadedCount).filter(({ name }) => IANAZone.create(name).isValid),
@@ -49,7 +49,7 @@ export function TimeZoneScreen({ navigation }: ScreenProps<'TimeZone'>): ReactNo
   }
 
   function selectTimeZone(timezone: string): void {
-    if (timezone !== selectedName) store.updateRecord('profile', PROFILE_ID, { timezone });
+    if (timezone !== selectedTimeZone) store.updateRecord('profile', PROFILE_ID, { timezone });
     navigation.goBack();
   }
 
@@ -73,8 +73,8 @@ export function TimeZoneScreen({ navigation }: ScreenProps<'TimeZone'>): ReactNo
           <CardSegment {...getSegmentPosition(index, options.length)}>
             <TimeZoneRow
               option={item}
-              isDeviceZone={item.name === deviceName}
-              isSelected={item.name === selectedName}
+              isDeviceZone={item.name === deviceTimeZone}
+              isSelected={item.name === selectedTimeZone}
               onPress={() => selectTimeZone(item.name)}
             />
           </CardSegment>

@@ -73,7 +73,7 @@ describe('sign-out', () => {
     expect(services.sharing.deleteSharedFiles).toHaveBeenCalled();
   });
 
-  test('with a pending change it needs a confirmation', async () => {
+  test('with a pending change, Sign out anyway signs out', async () => {
     const { phone } = await openProfile();
     phone.setConnected(false);
     await pressButton(/^Edit profile/);

@@ -18,11 +18,11 @@ const filterOptions = createSearchFilter<TimeZoneOption>(
   ({ name, country = '' }) => `${name} ${country}`,
 );
 
-/** The zones whose name or country matches `query`, starting with those in `firstNames`. */
-export function searchTimeZones(query: string, firstNames: string[]): readonly TimeZoneOption[] {
-  const firstOptions = [...new Set(firstNames)].map(
+/** The zones whose name or country matches `query`, starting with those in `pinnedNames`. */
+export function searchTimeZones(query: string, pinnedNames: string[]): readonly TimeZoneOption[] {
+  const pinnedOptions = [...new Set(pinnedNames)].map(
     (name) => OPTIONS.find((option) => option.name === name) ?? { name, country: undefined },
   );
-  const otherOptions = OPTIONS.filter((option) => !firstOptions.includes(option));
-  return filterOptions([...firstOptions, ...otherOptions], query);
+  const otherOptions = OPTIONS.filter((option) => !pinnedOptions.includes(option));
+  return filterOptions([...pinnedOptions, ...otherOptions], query);
 }

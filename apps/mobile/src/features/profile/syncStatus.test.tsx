@@ -98,7 +98,7 @@ test('Try again pushes a refused change again', async () => {
   await waitFor(() => expect(phone.requests).toContain('POST /v1/sync/push'));
 });
 
-test('signing out with a refused change asks first', async () => {
+test('the sign-out confirmation counts a refused change as unsynced', async () => {
   await launchApp();
   await addLibraryItem(OVERLONG_TEXT);
   await openTab('Profile');

@@ -11,10 +11,10 @@ interface QuotaDay {
 }
 
 // Luxon's zone conversions call `Intl`, and would take more CPU time than the rest of a pull.
-const quotaDaysByTimezone = new Map<string | null, QuotaDay>();
+const quotaDaysByTimezone = new Map<string, QuotaDay>();
 
-function computeQuotaDay(timezone: string | null, now: DateTime): QuotaDay {
-  const localNow = now.setZone(timezone ?? 'utc');
+function computeQuotaDay(timezone: string, now: DateTime): QuotaDay {
+  const localNow = now.setZone(timezone);
   const endTime = localNow.plus({ days: 1 }).startOf('day');
   return {
     day: localNow.toFormat('yyyy-MM-dd'),
@@ -26,14 +26,16 @@ function computeQuotaDay(timezone: string | null, now: DateTime): QuotaDay {
 
 /** The current day in the profile's `timezone`, which is null before onboarding and then UTC. */
 export function getQuotaDay(timezone: string | null, now: DateTime): QuotaDay {
+  // Zone names ignore case. Each spelling would otherwise stay in this cache and in Luxon's.
+  const zoneName = timezone?.toLowerCase() ?? 'utc';
   const timeMs = now.toMillis();
-  const cachedDay = quotaDaysByTimezone.get(timezone);
+  const cachedDay = quotaDaysByTimezone.get(zoneName);
   if (cachedDay && timeMs >= cachedDay.startTimeMs && timeMs < cachedDay.endTimeMs) {
     return cachedDay;
   }
 
-  const quotaDay = computeQuotaDay(timezone, now);
-  quotaDaysByTimezone.set(timezone, quotaDay);
+  const quotaDay = computeQuotaDay(zoneName, now);
+  quotaDaysByTimezone.set(zoneName, quotaDay);
   return quotaDay;
 }
 

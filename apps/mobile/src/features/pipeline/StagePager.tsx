@@ -47,7 +47,7 @@ export function StagePager({ stage, onChange, renderPage }: StagePagerProps): Re
     },
     onDeactivate: (event) => {
       'worklet';
-      const distance = event.translationX + event.velocityX * FLING_SECONDS;
+      const distance = event.canceled ? 0 : event.translationX + event.velocityX * FLING_SECONDS;
       const step = Math.abs(distance) < PAGE_CHANGE_DISTANCE ? 0 : -Math.sign(distance);
       const nextIndex = clamp(index + step, 0, LAST_INDEX);
       position.set(withTiming(nextIndex, TIMING));

@@ -31,9 +31,8 @@ export function useStructureAction(
     if (!result || currentIdea?.rawText !== rawText || currentIdea.stage !== 'raw') return;
 
     store.updateRecord('ideas', id, { ...result.output, stage: 'structured' });
-    if (result.isSample) {
-      localStore.setValue(SAMPLE_IDEA_IDS, [...localStore.getValue(SAMPLE_IDEA_IDS), id]);
-    }
+    const otherIds = localStore.getValue(SAMPLE_IDEA_IDS).filter((otherId) => otherId !== id);
+    localStore.setValue(SAMPLE_IDEA_IDS, result.isSample ? [...otherIds, id] : otherIds);
     onStructured();
   }
 

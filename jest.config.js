@@ -35,6 +35,7 @@ function createProject(platform) {
     ...preset,
     roots: ['<rootDir>/apps/mobile/src', '<rootDir>/test'],
     testMatch: ['<rootDir>/{apps/mobile,test/acceptance}/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: platform === 'android' ? [] : ['\\.android\\.test\\.'],
     resolver: 'react-native-reanimated/jest/resolver',
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [

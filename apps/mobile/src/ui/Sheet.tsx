@@ -17,13 +17,14 @@ import {
   useRef,
   useState,
 } from 'react';
-import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from './Text.tsx';
 import { createStyles } from './theme.ts';
 import { hideToast } from './toast.ts';
 import { durations, radii, sizes, spacing } from './tokens.ts';
+import { useAndroidBackButton } from './useAndroidBackButton.ts';
 import type { SheetState } from './useSheet.ts';
 
 const SetOpenSheetCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
@@ -91,12 +92,9 @@ function OpenSheet({ state, title, hasList = false, children }: SheetProps): Rea
     Keyboard.dismiss();
     hideToast();
     modalRef.current?.present();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [phase, close]);
+  }, [phase]);
+
+  useAndroidBackButton(phase === 'open', close);
 
   const dialog = (
     <View

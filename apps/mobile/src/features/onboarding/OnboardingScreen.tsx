@@ -1,6 +1,5 @@
 import { PROFILE_ID } from '@creator-planner/core/records/profile';
-import { type ReactNode, useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { type ReactNode, useState } from 'react';
 
 import { getNicheError } from '../../components/profile/NicheField.tsx';
 import { useAccount } from '../../data/account/AccountContext.ts';
@@ -9,6 +8,7 @@ import { useServices } from '../../services/ServicesContext.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Note } from '../../ui/Note.tsx';
 import { Screen } from '../../ui/Screen.tsx';
+import { useAndroidBackButton } from '../../ui/useAndroidBackButton.ts';
 
 import { StepProgress } from './StepProgress.tsx';
 import { type Answers, NicheStep, PlatformsStep, TargetStep } from './steps.tsx';
@@ -44,14 +44,7 @@ export function OnboardingScreen(): ReactNode {
   const isLastStep = stepIndex === STEPS.length - 1;
   const stepError = getStepError(step, answers);
 
-  useEffect(() => {
-    if (stepIndex === 0) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepIndex(stepIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [stepIndex]);
+  useAndroidBackButton(stepIndex > 0, () => setStepIndex(stepIndex - 1));
 
   function changeAnswers(changes: Partial<Answers>): void {
     setAnswers({ ...answers, ...changes });

@@ -55,4 +55,6 @@ export default {
   projects: [createProject('ios'), createProject('android')],
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
+  // The default of 500 ms is too short for a worker with a large heap on a busy machine.
+  workerGracefulExitTimeout: 10_000,
 };
